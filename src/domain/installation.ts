@@ -1,0 +1,14 @@
+import * as v from 'valibot'
+import { PERMISSION_NAMES } from './permissions'
+
+export const InstallationSchema = v.object({
+    hasCompletedOnboarding: v.optional(v.boolean(), false),
+    /** Permissions last observed as granted, used to detect a revocation. */
+    grantedPermissions: v.optional(v.array(v.picklist(PERMISSION_NAMES)), []),
+    hasAdRemovalEntitlement: v.optional(v.boolean(), false),
+    /** The direction for which the app last reloaded. Prevents a reload loop. */
+    reloadedForDirection: v.nullish(v.picklist(['ltr', 'rtl']), null),
+})
+
+/** State that belongs to this installation and is excluded from backups. */
+export type Installation = v.InferOutput<typeof InstallationSchema>

@@ -1,0 +1,52 @@
+import * as v from 'valibot'
+
+const CoordinatesSchema = v.object({
+    lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+    lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+})
+
+/** WGS84 degrees. */
+export type Coordinates = v.InferOutput<typeof CoordinatesSchema>
+
+export const ALTITUDE_DATUMS = ['msl', 'hae'] as const
+
+export type AltitudeDatum = (typeof ALTITUDE_DATUMS)[number]
+
+/** One reading of the location source. */
+export interface LocationFix extends Coordinates {
+    readonly accuracyM: number | null
+    /** `null` without a vertical fix. */
+    readonly altitudeM: number | null
+    readonly altitudeDatum: AltitudeDatum
+    readonly isMocked: boolean
+    /** The receiver's own timestamp, which may differ from the device clock. */
+    readonly timestampMs: number
+    /** The device clock when the fix arrived. */
+    readonly receivedAtMs: number
+}
+
+export const PhotoLocationSchema = v.object({
+    ...CoordinatesSchema.entries,
+    accuracyM: v.nullable(v.number()),
+    /** The shutter stores the reported datum only; the other is derived before the first render. */
+    altitudeHae: v.nullable(v.number()),
+    altitudeMsl: v.nullable(v.number()),
+    isMocked: v.boolean(),
+})
+
+export type PhotoLocation = v.InferOutput<typeof PhotoLocationSchema>
+
+export const BearingSchema = v.object({
+    degrees: v.pipe(v.number(), v.minValue(0), v.ltValue(360)),
+    reference: v.picklist(['true', 'magnetic']),
+})
+
+/** The direction of the optical axis, clockwise from north. */
+export type Bearing = v.InferOutput<typeof BearingSchema>
+
+/** Device axes: x to the right edge, y to the top edge, z out of the screen. */
+export interface Vector3 {
+    readonly x: number
+    readonly y: number
+    readonly z: number
+}

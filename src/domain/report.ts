@@ -1,0 +1,62 @@
+import * as v from 'valibot'
+import { CalendarDateSchema, TimestampSchema } from './schemaPrimitives'
+
+const PhotoIdsSchema = v.array(v.string())
+
+const ReportFilterSchema = v.variant('type', [
+    v.object({ type: v.picklist(['today', 'last1', 'last7', 'last30']) }),
+    v.object({
+        type: v.literal('range'),
+        from: CalendarDateSchema,
+        to: CalendarDateSchema,
+    }),
+    v.object({ type: v.literal('manual'), photoIds: PhotoIdsSchema }),
+])
+
+export type ReportFilter = v.InferOutput<typeof ReportFilterSchema>
+
+export const BLOCKS_PER_PAGE_OPTIONS = [1, 2, 4] as const
+export const PAPER_SIZES = ['a4', 'letter'] as const
+
+const ReportOptionsSchema = v.object({
+    title: v.string(),
+    projectName: v.string(),
+    summary: v.string(),
+    blocksPerPage: v.picklist(BLOCKS_PER_PAGE_OPTIONS),
+    paperSize: v.picklist(PAPER_SIZES),
+    showSignatureLine: v.boolean(),
+})
+
+/** The text and page layout of a PDF. */
+export type ReportOptions = v.InferOutput<typeof ReportOptionsSchema>
+export type PaperSize = ReportOptions['paperSize']
+
+const ReportDraftSchema = v.object({
+    ...ReportOptionsSchema.entries,
+    id: v.string(),
+    filter: ReportFilterSchema,
+    /** Restricts `filter` to one project. */
+    projectFilter: v.nullable(v.string()),
+    /** Imports appear regardless of `filter`. */
+    importedPhotoIds: PhotoIdsSchema,
+    excludedPhotoIds: PhotoIdsSchema,
+})
+
+export type ReportDraft = v.InferOutput<typeof ReportDraftSchema>
+
+export const ReportDraftStateSchema = v.object({
+    draft: v.nullish(ReportDraftSchema, null),
+})
+
+export type ReportDraftState = v.InferOutput<typeof ReportDraftStateSchema>
+
+export const ReportSchema = v.object({
+    ...ReportDraftSchema.entries,
+    createdAt: TimestampSchema,
+    /** The photos that the filter resolved to at export. */
+    photoIds: PhotoIdsSchema,
+    /** One path per volume. */
+    pdfPaths: v.array(v.string()),
+})
+
+export type Report = v.InferOutput<typeof ReportSchema>

@@ -1,0 +1,9 @@
+import * as v from 'valibot'
+
+/** An instant as written by `Date.prototype.toISOString`. Sorts lexicographically. */
+export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp())
+
+/** A calendar date `YYYY-MM-DD` without a time zone. */
+export const CalendarDateSchema = v.pipe(v.string(), v.isoDate())
+
+export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0))

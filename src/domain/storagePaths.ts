@@ -1,0 +1,43 @@
+import type { Photo } from './photo'
+
+export const PHOTOS_DIRECTORY = 'Photos'
+export const REPORTS_DIRECTORY = 'Reports'
+
+const INTERNAL_DIRECTORY = '.internal'
+export const ORIGINALS_DIRECTORY = `${INTERNAL_DIRECTORY}/originals`
+export const THUMBNAILS_DIRECTORY = `${INTERNAL_DIRECTORY}/thumbnails`
+export const MAPS_DIRECTORY = `${INTERNAL_DIRECTORY}/maps`
+export const SIDECARS_DIRECTORY = `${INTERNAL_DIRECTORY}/records`
+export const MARKUP_DIRECTORY = `${INTERNAL_DIRECTORY}/markup`
+export const LOGOS_DIRECTORY = `${INTERNAL_DIRECTORY}/logos`
+/** Deleted at each start, so it never holds the only copy of a file. */
+export const TEMPORARY_DIRECTORY = `${INTERNAL_DIRECTORY}/temporary`
+
+export function getStampedPath(
+    photo: Pick<Photo, 'directoryName' | 'fileName'>,
+): string {
+    return `${PHOTOS_DIRECTORY}/${photo.directoryName}/${photo.fileName}.jpg`
+}
+
+export function getOriginalPath(photoId: string): string {
+    return `${ORIGINALS_DIRECTORY}/${photoId}.jpg`
+}
+
+/** Includes the revision because image views cache by URI. */
+export function getThumbnailPath(
+    photo: Pick<Photo, 'id' | 'renderedRevision'>,
+): string {
+    return `${THUMBNAILS_DIRECTORY}/${photo.id}.${photo.renderedRevision}.jpg`
+}
+
+export function getMapImagePath(photoId: string): string {
+    return `${MAPS_DIRECTORY}/${photoId}.png`
+}
+
+export function getSidecarPath(photoId: string): string {
+    return `${SIDECARS_DIRECTORY}/${photoId}.json`
+}
+
+export function getMarkupPath(photoId: string): string {
+    return `${MARKUP_DIRECTORY}/${photoId}.markup.json`
+}

@@ -1,0 +1,7 @@
+/** The subset of AsyncStorage that the app uses. A write is atomic per key only. */
+export interface KeyValueStorage {
+    readonly getItem: (key: string) => Promise<string | null>
+    readonly setItem: (key: string, value: string) => Promise<void>
+    readonly removeItem: (key: string) => Promise<void>
+    readonly getAllKeys: () => Promise<readonly string[]>
+}
