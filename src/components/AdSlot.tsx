@@ -1,0 +1,77 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { useStore } from 'zustand'
+import { useDependencies } from '../context/DependenciesContext'
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, useAppTheme } from '../theme/theme'
+
+/** The app's own banner for the ad removal purchase. Only the Gallery and Reports tabs render it. */
+export function AdSlot(): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const { billing, installationStore } = useDependencies()
+    const hasEntitlement = useStore(
+        installationStore,
+        (state) => state.hasAdRemovalEntitlement,
+    )
+
+    if (billing === null || hasEntitlement) {
+        return null
+    }
+
+    return (
+        <TouchableRipple
+            role="button"
+            style={{ backgroundColor: colors.surfaceContainerLow }}
+            onPress={() => {
+                router.push('/settings/remove-ads')
+            }}
+        >
+            <View
+                style={[styles.banner, { borderColor: colors.outlineVariant }]}
+            >
+                <Text
+                    variant="labelSmall"
+                    style={[
+                        styles.badge,
+                        {
+                            borderColor: colors.outline,
+                            color: colors.onSurfaceVariant,
+                        },
+                    ]}
+                >
+                    {t('ads.label')}
+                </Text>
+                <Text
+                    variant="bodySmall"
+                    style={[styles.message, { color: colors.onSurfaceVariant }]}
+                >
+                    {t('ads.banner')}
+                </Text>
+                <Text
+                    variant="titleSmall"
+                    style={[styles.action, { color: colors.primary }]}
+                >
+                    {t('ads.remove')}
+                </Text>
+            </View>
+        </TouchableRipple>
+    )
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingVertical: 4,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+    badge: { paddingHorizontal: 6, borderRadius: 4, borderWidth: 1 },
+    message: { flex: 1 },
+    action: { maxWidth: '40%', textAlign: 'center' },
+})

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, Text } from 'react-native'
+import { useLanguage } from '../context/useLanguage'
+import { getTextDirection } from '../domain/languages'
+import { isolateLeftToRight } from '../domain/text'
+import { MONOSPACE_FONT_FAMILY } from '../theme/fonts'
+
+interface MonospaceTextProps {
+    readonly children: string
+}
+
+/** Left-to-right text for coordinates, file names and hashes. Nest it in a `Text`, whose size and color it inherits. */
+export function MonospaceText({ children }: MonospaceTextProps): ReactNode {
+    const isRightToLeft = getTextDirection(useLanguage()) === 'rtl'
+
+    return (
+        <Text style={styles.text}>
+            {isRightToLeft ? isolateLeftToRight(children) : children}
+        </Text>
+    )
+}
+
+const styles = StyleSheet.create({
+    text: { fontFamily: MONOSPACE_FONT_FAMILY, fontWeight: '400' },
+})

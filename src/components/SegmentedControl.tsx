@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { useAppTheme } from '../theme/theme'
+
+interface SegmentedControlProps<Value> {
+    readonly accessibilityLabel: string
+    readonly values: readonly Value[]
+    readonly selectedValue: Value
+    readonly getLabel: (value: Value) => string
+    readonly onSelect: (value: Value) => void
+}
+
+/** A single-choice control whose labels wrap. Paper's `SegmentedButtons` truncates them. */
+export function SegmentedControl<Value extends string | number>({
+    accessibilityLabel,
+    values,
+    selectedValue,
+    getLabel,
+    onSelect,
+}: SegmentedControlProps<Value>): ReactNode {
+    const { colors } = useAppTheme()
+
+    return (
+        <View
+            role="radiogroup"
+            aria-label={accessibilityLabel}
+            style={[styles.group, { borderColor: colors.outline }]}
+        >
+            {values.map((value, index) => {
+                const isSelected = value === selectedValue
+                return (
+                    <TouchableRipple
+                        key={value}
+                        role="radio"
+                        aria-checked={isSelected}
+                        style={[
+                            styles.segment,
+                            index > 0 && {
+                                borderStartWidth: 1,
+                                borderColor: colors.outline,
+                            },
+                            isSelected && {
+                                backgroundColor: colors.secondaryContainer,
+                            },
+                        ]}
+                        onPress={() => {
+                            onSelect(value)
+                        }}
+                    >
+                        <Text
+                            variant="labelLarge"
+                            style={[
+                                styles.label,
+                                isSelected && {
+                                    color: colors.onSecondaryContainer,
+                                },
+                            ]}
+                        >
+                            {getLabel(value)}
+                        </Text>
+                    </TouchableRipple>
+                )
+            })}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    group: {
+        flexDirection: 'row',
+        borderRadius: 23,
+        borderWidth: 1,
+        overflow: 'hidden',
+    },
+    segment: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: 56,
+        minHeight: 44,
+        justifyContent: 'center',
+        paddingHorizontal: 8,
+        paddingVertical: 4,
+    },
+    label: { textAlign: 'center' },
+})

@@ -1,0 +1,109 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, TextInput, type TextInputProps } from 'react-native-paper'
+import { countGraphemes, exceedsGraphemeLimit } from '../domain/text'
+import { useAppTheme } from '../theme/theme'
+
+interface TextFieldProps extends Omit<
+    TextInputProps,
+    'error' | 'label' | 'render' | 'theme' | 'ref'
+> {
+    readonly label: string
+    readonly value: string
+    /** Shows a counter, and an error beyond the limit. The text is never cut, so the caller must refuse to save it. */
+    readonly maxGraphemeCount?: number
+    readonly helperText?: string
+    readonly errorText?: string | null
+    /** The surface behind the field, whose color the floating label takes. */
+    readonly surface?: 'screen' | 'sheet' | 'dialog'
+}
+
+export function TextField({
+    label,
+    value,
+    maxGraphemeCount,
+    helperText,
+    errorText,
+    surface = 'screen',
+    style,
+    onChangeText,
+    ...inputProps
+}: TextFieldProps): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+
+    // Inside a Portal, `value` arrives one render after the keystroke. Passing that stale text to the
+    // native input would move the cursor and break IME composition, so the input reads local state.
+    const [inputText, setInputText] = useState(value)
+    const [previousValue, setPreviousValue] = useState(value)
+    if (value !== previousValue) {
+        setPreviousValue(value)
+        setInputText(value)
+    }
+
+    const hasLimit = maxGraphemeCount !== undefined
+    const isTooLong = hasLimit && exceedsGraphemeLimit(value, maxGraphemeCount)
+    const error = isTooLong
+        ? t('common.textTooLong', { limit: maxGraphemeCount })
+        : errorText
+    const supportingText = error ?? helperText
+    const color = error ? colors.error : colors.onSurfaceVariant
+    const backgroundColor = {
+        screen: colors.background,
+        sheet: colors.surfaceContainer,
+        dialog: colors.surfaceContainerHigh,
+    }[surface]
+
+    return (
+        <View>
+            <TextInput
+                {...inputProps}
+                mode="outlined"
+                label={label}
+                accessibilityLabel={label}
+                value={inputText}
+                onChangeText={(text) => {
+                    setInputText(text)
+                    onChangeText?.(text)
+                }}
+                error={Boolean(error)}
+                outlineStyle={styles.outline}
+                style={[{ backgroundColor }, style]}
+                render={
+                    surface === 'sheet'
+                        ? (props) => <BottomSheetTextInput {...props} />
+                        : undefined
+                }
+            />
+            {(hasLimit || supportingText !== undefined) && (
+                <View style={styles.supportingRow}>
+                    <Text
+                        variant="bodySmall"
+                        aria-live="polite"
+                        style={[styles.supportingText, { color }]}
+                    >
+                        {supportingText}
+                    </Text>
+                    {hasLimit && (
+                        <Text variant="bodySmall" style={{ color }}>
+                            {`${countGraphemes(value)}/${maxGraphemeCount}`}
+                        </Text>
+                    )}
+                </View>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    outline: { borderRadius: 8 },
+    supportingRow: {
+        flexDirection: 'row',
+        gap: 16,
+        paddingHorizontal: 4,
+        paddingTop: 4,
+    },
+    supportingText: { flex: 1 },
+})

@@ -1,0 +1,36 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useAppTheme } from '../../theme/theme'
+import { UnreadableDataDialog } from '../startup/UnreadableDataDialog'
+import { useAppLifecycle } from '../startup/useAppLifecycle'
+
+export function RootNavigator(): ReactNode {
+    const { colors, dark } = useAppTheme()
+    const animation = useReducedMotion() ? 'none' : 'default'
+    useAppLifecycle()
+
+    const navigationTheme = {
+        ...DefaultTheme,
+        dark,
+        colors: {
+            ...DefaultTheme.colors,
+            background: colors.background,
+            card: colors.surfaceContainerLow,
+        },
+    }
+
+    return (
+        <ThemeProvider value={navigationTheme}>
+            <View style={[styles.fill, { backgroundColor: colors.background }]}>
+                <Stack screenOptions={{ headerShown: false, animation }} />
+            </View>
+            <UnreadableDataDialog />
+        </ThemeProvider>
+    )
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+})
