@@ -35,7 +35,7 @@ const ReportDraftSchema = v.object({
     ...ReportOptionsSchema.entries,
     id: v.string(),
     filter: ReportFilterSchema,
-    /** Restricts `filter` to one project. */
+    /** Restricts `filter` to one project, unless it is manual. */
     projectFilter: v.nullable(v.string()),
     /** Imports appear regardless of `filter`. */
     importedPhotoIds: PhotoIdsSchema,
@@ -46,6 +46,8 @@ export type ReportDraft = v.InferOutput<typeof ReportDraftSchema>
 
 export const ReportDraftStateSchema = v.object({
     draft: v.nullish(ReportDraftSchema, null),
+    /** True if the user changed `draft` after it was opened or last exported. */
+    hasChanges: v.optional(v.boolean(), false),
 })
 
 export type ReportDraftState = v.InferOutput<typeof ReportDraftStateSchema>
@@ -55,8 +57,17 @@ export const ReportSchema = v.object({
     createdAt: TimestampSchema,
     /** The photos that the filter resolved to at export. */
     photoIds: PhotoIdsSchema,
-    /** One path per volume. */
+    /** One path per volume; empty for an archived draft. */
     pdfPaths: v.array(v.string()),
 })
 
 export type Report = v.InferOutput<typeof ReportSchema>
+
+export function isExported(report: Report): boolean {
+    return report.pdfPaths.length > 0
+}
+
+/** Drops the fields that describe an export. */
+export function parseReportDraft(report: Report): ReportDraft {
+    return v.parse(ReportDraftSchema, report)
+}

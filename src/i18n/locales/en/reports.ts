@@ -1,1 +1,5 @@
-export const reportsText = {}
+export const reportsText = {
+    reportBuilder: {
+        defaultTitle: 'Photo report',
+    },
+}

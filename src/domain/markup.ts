@@ -1,0 +1,56 @@
+import * as v from 'valibot'
+
+export const MARKUP_COLORS = [
+    'red',
+    'yellow',
+    'green',
+    'blue',
+    'white',
+    'black',
+] as const
+
+export type MarkupColor = (typeof MARKUP_COLORS)[number]
+
+/** Lengths are fractions of the photo's short side. */
+export const MARKUP_STROKE_WIDTH = 0.012
+
+const ColorSchema = v.picklist(MARKUP_COLORS)
+const PositionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1))
+
+/** Fractions of the upright photo's width and height, from its top left corner. */
+const PointSchema = v.object({ x: PositionSchema, y: PositionSchema })
+
+export type Point = v.InferOutput<typeof PointSchema>
+
+const ShapeSchema = v.variant('type', [
+    /** An arrow points at `end`. A circle is the ellipse inscribed in the box from `start` to `end`. */
+    v.object({
+        type: v.picklist(['arrow', 'circle']),
+        color: ColorSchema,
+        start: PointSchema,
+        end: PointSchema,
+    }),
+    v.object({
+        type: v.literal('freehand'),
+        color: ColorSchema,
+        points: v.pipe(v.array(PointSchema), v.minLength(2)),
+    }),
+    v.object({
+        type: v.literal('text'),
+        color: ColorSchema,
+        /** Aligns that fraction of the label with the same fraction of the photo, so the label stays inside it. */
+        position: PointSchema,
+        /** A fraction of the photo's short side. */
+        fontSize: v.pipe(v.number(), v.gtValue(0)),
+        text: v.string(),
+    }),
+])
+
+export type MarkupShape = v.InferOutput<typeof ShapeSchema>
+export type TextShape = Extract<MarkupShape, { type: 'text' }>
+export type StrokeShape = Exclude<MarkupShape, TextShape>
+
+/** `shapes` is in drawing order. */
+export const MarkupSchema = v.object({ shapes: v.array(ShapeSchema) })
+
+export type Markup = v.InferOutput<typeof MarkupSchema>

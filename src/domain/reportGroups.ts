@@ -1,0 +1,43 @@
+import type { Photo } from './photo'
+
+export interface ReportGroup {
+    /** `YYYY-MM-DD`, or `null` for the Undated group. */
+    readonly date: string | null
+    readonly photos: readonly Photo[]
+}
+
+/** The date under which a report lists `photo`; `null` for an import without an assigned date. */
+export function getReportDate(photo: Photo): string | null {
+    return (
+        photo.assignedDate ??
+        (photo.source === 'imported' ? null : photo.localDate)
+    )
+}
+
+function compareText(first: string, second: string): number {
+    return Number(first > second) - Number(first < second)
+}
+
+function compareGroups(first: ReportGroup, second: ReportGroup): number {
+    if (first.date === null || second.date === null) {
+        return first.date === null ? 1 : -1
+    }
+    return compareText(first.date, second.date)
+}
+
+/** Groups are oldest first with Undated last. Photos within a group are in capture order. */
+export function groupReportPhotos(photos: readonly Photo[]): ReportGroup[] {
+    const sortedPhotos = [...photos].sort((first, second) =>
+        compareText(first.capturedAt, second.capturedAt),
+    )
+    const photosByDate = new Map<string | null, Photo[]>()
+    for (const photo of sortedPhotos) {
+        const date = getReportDate(photo)
+        const groupPhotos = photosByDate.get(date) ?? []
+        groupPhotos.push(photo)
+        photosByDate.set(date, groupPhotos)
+    }
+    return [...photosByDate]
+        .map(([date, groupPhotos]) => ({ date, photos: groupPhotos }))
+        .sort(compareGroups)
+}

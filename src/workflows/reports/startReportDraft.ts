@@ -1,0 +1,90 @@
+import { randomUUID } from 'expo-crypto'
+import { isExported, parseReportDraft, type Report } from '../../domain/report'
+import { getDevicePaperSize } from '../../i18n/deviceLocale'
+import type { Dependencies } from '../dependencies'
+
+/** Copies a changed draft to the report list, so that opening another report loses nothing. */
+async function archiveActiveDraft({
+    reportDraftStore,
+    reportStore,
+}: Dependencies): Promise<void> {
+    const { draft, hasChanges } = reportDraftStore.getState()
+    if (!draft || !hasChanges) {
+        return
+    }
+    const reports = await reportStore.loadReports()
+    const hasExportedVersion = reports.some(
+        (report) => report.id === draft.id && isExported(report),
+    )
+    await reportStore.saveReport({
+        ...draft,
+        id: hasExportedVersion ? randomUUID() : draft.id,
+        createdAt: new Date().toISOString(),
+        photoIds: [],
+        pdfPaths: [],
+    })
+}
+
+/**
+ * Opens a new draft with the page layout of the latest report.
+ * @param photoIds A manual selection. Without it the draft lists today's photos of the active project.
+ */
+export async function startReportDraft(
+    dependencies: Dependencies,
+    photoIds?: readonly string[],
+): Promise<void> {
+    const { i18n, reportDraftStore, reportStore, settingsStore } = dependencies
+    await archiveActiveDraft(dependencies)
+    const [latestReport] = await reportStore.loadReports()
+    const projectName = photoIds
+        ? findSharedProjectName(dependencies, photoIds)
+        : settingsStore.getState().projectName
+
+    await reportDraftStore.updateState({
+        hasChanges: photoIds !== undefined,
+        draft: {
+            id: randomUUID(),
+            title: i18n.t('reportBuilder.defaultTitle'),
+            projectName: projectName ?? '',
+            summary: '',
+            blocksPerPage: latestReport?.blocksPerPage ?? 2,
+            paperSize: latestReport?.paperSize ?? getDevicePaperSize(),
+            showSignatureLine: latestReport?.showSignatureLine ?? false,
+            filter: photoIds
+                ? { type: 'manual', photoIds: [...photoIds] }
+                : { type: 'today' },
+            projectFilter: projectName,
+            importedPhotoIds: [],
+            excludedPhotoIds: [],
+        },
+    })
+}
+
+/** The project of `photoIds` if they all have the same one, otherwise `null`. */
+function findSharedProjectName(
+    { photoStore }: Dependencies,
+    photoIds: readonly string[],
+): string | null {
+    const [projectName = null, ...otherNames] = new Set(
+        photoIds.map((id) => photoStore.getPhoto(id)?.projectName),
+    )
+    return otherNames.length === 0 ? projectName : null
+}
+
+/** Makes `report` the active draft, keeping unexported changes to it. Its PDFs stay until the next export. */
+export async function reopenReport(
+    dependencies: Dependencies,
+    report: Report,
+): Promise<void> {
+    const { reportDraftStore, reportStore } = dependencies
+    if (reportDraftStore.getState().draft?.id !== report.id) {
+        await archiveActiveDraft(dependencies)
+        await reportDraftStore.updateState({
+            draft: parseReportDraft(report),
+            hasChanges: !isExported(report),
+        })
+    }
+    if (!isExported(report)) {
+        await reportStore.removeReport(report.id)
+    }
+}
