@@ -1,0 +1,22 @@
+import type { Reminder } from '../../domain/reminder'
+import type { Dependencies } from '../dependencies'
+import { reconcileReminders } from './reconcileReminders'
+
+/** Stores the cancellation first. `reconcileReminders` then removes the notifications and the records. */
+export async function cancelReminders(
+    dependencies: Dependencies,
+    predicate: (reminder: Reminder) => boolean,
+): Promise<void> {
+    const { reminders } = dependencies.reminderStore.getState()
+    if (!reminders.some(predicate)) {
+        return
+    }
+    await dependencies.reminderStore.updateState({
+        reminders: reminders.map((reminder) =>
+            predicate(reminder)
+                ? { ...reminder, state: 'cancelled' }
+                : reminder,
+        ),
+    })
+    await reconcileReminders(dependencies)
+}

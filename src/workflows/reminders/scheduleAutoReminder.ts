@@ -1,0 +1,23 @@
+import { addMinutes } from 'date-fns/addMinutes'
+import type { Photo } from '../../domain/photo'
+import type { Dependencies } from '../dependencies'
+import { reconcileReminders } from './reconcileReminders'
+import { storeReminder } from './storeReminder'
+
+/** Does nothing unless `autoReminderOn` is set and the notification permission is granted. */
+export async function scheduleAutoReminder(
+    dependencies: Dependencies,
+    photo: Photo,
+): Promise<void> {
+    const settings = dependencies.settingsStore.getState()
+    const permissions = dependencies.permissionStore.getState()
+    if (!settings.autoReminderOn || permissions.notifications !== 'granted') {
+        return
+    }
+    await storeReminder(dependencies, {
+        photoId: photo.id,
+        fireAt: addMinutes(photo.capturedAt, settings.autoReminderDelayMin),
+        soundId: settings.defaultSoundId,
+    })
+    await reconcileReminders(dependencies)
+}
