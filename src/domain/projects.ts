@@ -13,3 +13,38 @@ export const ProjectStateSchema = v.object({
 })
 
 export type ProjectState = v.InferOutput<typeof ProjectStateSchema>
+
+/** Returns `text` in NFC with each run of whitespace collapsed to one space. */
+export function normalizeProjectName(text: string): string {
+    return text.normalize('NFC').replace(/\s+/g, ' ').trim()
+}
+
+/** Ignores case, because names that differ only in case would share a directory. */
+export function findProject(
+    projects: readonly Project[],
+    name: string,
+): Project | undefined {
+    const lowercaseName = normalizeProjectName(name).toLowerCase()
+    return projects.find(
+        (project) => project.name.toLowerCase() === lowercaseName,
+    )
+}
+
+export function sortProjectsByName(projects: readonly Project[]): Project[] {
+    const { compare } = new Intl.Collator(undefined, { numeric: true })
+    return [...projects].sort((first, second) =>
+        compare(first.name, second.name),
+    )
+}
+
+/** Adds each of `referencedNames` that `projects` lacks, as after a recovery from sidecars. */
+export function includeReferencedProjects(
+    projects: readonly Project[],
+    referencedNames: Iterable<string>,
+): Project[] {
+    const storedNames = new Set(projects.map(({ name }) => name))
+    const missingProjects = [...referencedNames]
+        .filter((name) => !storedNames.has(name))
+        .map((name) => ({ name, isArchived: false }))
+    return [...projects, ...missingProjects]
+}

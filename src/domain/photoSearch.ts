@@ -1,0 +1,103 @@
+import type { Photo } from './photo'
+import { memoizeByIdentity, type PhotoDay } from './photoLibrary'
+
+/** The number of records after which `indexNextDays` returns. */
+const INDEX_BATCH_SIZE = 1000
+
+const NON_ASCII = /[\u0080-\uffff]/
+/** Latin, Greek and Cyrillic accents. The breve of Cyrillic й is kept, because й is a separate letter. */
+const ACCENTS = /(?<!и)\u0306|[\u0300-\u0305\u0307-\u036f]/g
+/** Arabic vowel marks, tatweel, joiners and direction marks. Indic vowel signs are spelling and are kept. */
+const OPTIONAL_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|[\u200c-\u200f]/g
+
+/** Characters without a Unicode decomposition, and the smart quotes that iOS inserts. */
+const REPLACEMENTS: Readonly<Record<string, string>> = {
+    ß: 'ss',
+    æ: 'ae',
+    œ: 'oe',
+    ø: 'o',
+    ł: 'l',
+    đ: 'd',
+    ı: 'i',
+    ς: 'σ',
+    '‘': "'",
+    '’': "'",
+    '“': '"',
+    '”': '"',
+}
+const REPLACED_CHARACTERS = new RegExp(
+    `[${Object.keys(REPLACEMENTS).join('')}]`,
+    'g',
+)
+
+function normalizeSearchText(text: string): string {
+    if (!NON_ASCII.test(text)) {
+        return text.toLowerCase()
+    }
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ACCENTS, '')
+        .replace(OPTIONAL_CHARACTERS, '')
+        .replace(
+            REPLACED_CHARACTERS,
+            (character) => REPLACEMENTS[character] ?? character,
+        )
+        .normalize('NFC')
+}
+
+function getSearchText(photo: Photo): string {
+    const { permanentNote, dynamicNote, address, projectName, fileName } = photo
+    return normalizeSearchText(
+        [
+            permanentNote,
+            dynamicNote,
+            address,
+            projectName,
+            `${fileName}.jpg`,
+        ].join(' '),
+    )
+}
+
+/** `photoTexts` parallels `day.photos`. `dayText` rejects a day without a match in one string search. */
+const getDayIndex = memoizeByIdentity((day: PhotoDay) => {
+    const photoTexts = day.photos.map(getSearchText)
+    return { photoTexts, dayText: photoTexts.join(' ') }
+})
+
+/** Indexes one batch of days from `startIndex` and returns the index of the first day after the batch. */
+export function indexNextDays(
+    days: readonly PhotoDay[],
+    startIndex: number,
+): number {
+    let endIndex = startIndex
+    let photoCount = 0
+    for (const day of days.slice(startIndex)) {
+        photoCount += getDayIndex(day).photoTexts.length
+        endIndex += 1
+        if (photoCount >= INDEX_BATCH_SIZE) {
+            break
+        }
+    }
+    return endIndex
+}
+
+export function parseSearchTerms(query: string): string[] {
+    return normalizeSearchText(query).split(/\s+/).filter(Boolean)
+}
+
+/** The photos whose notes, address, project and file name together contain each of `terms`. */
+export function searchPhotoDay(
+    day: PhotoDay,
+    terms: readonly string[],
+): readonly Photo[] {
+    if (terms.length === 0) {
+        return day.photos
+    }
+    const { photoTexts, dayText } = getDayIndex(day)
+    const containsTerms = (text = ''): boolean =>
+        terms.every((term) => text.includes(term))
+    return containsTerms(dayText)
+        ? day.photos.filter((_, index) => containsTerms(photoTexts[index]))
+        : []
+}
