@@ -21,31 +21,35 @@ export class ReminderError extends Error {
     }
 }
 
-/** Inserts in `fireAt` order. A full list drops its oldest fired reminder, or throws if it has none. */
-export function insertReminder(
+/** Keeps the list in `fireAt` order. A full list drops its oldest overdue reminders, or throws if it has too few. */
+export function insertReminders(
     reminders: readonly Reminder[],
-    reminder: Reminder,
+    newReminders: readonly Reminder[],
 ): Reminder[] {
-    const nextReminders = [
-        ...reminders.filter(({ fireAt }) => fireAt <= reminder.fireAt),
-        reminder,
-        ...reminders.filter(({ fireAt }) => fireAt > reminder.fireAt),
-    ]
-    if (nextReminders.length <= MAX_REMINDER_COUNT) {
-        return nextReminders
-    }
-    const evicted = nextReminders.find(({ state }) => state !== 'scheduled')
-    if (!evicted) {
+    const merged = [...reminders, ...newReminders].sort(
+        (a, b) => Number(a.fireAt > b.fireAt) - Number(a.fireAt < b.fireAt),
+    )
+    const excessCount = Math.max(merged.length - MAX_REMINDER_COUNT, 0)
+    const evicted = new Set(
+        merged
+            .filter(({ state }) => state !== 'scheduled')
+            .slice(0, excessCount),
+    )
+    if (evicted.size < excessCount) {
         throw new ReminderError(
             'limit_reached',
             `At most ${MAX_REMINDER_COUNT} reminders can be scheduled`,
         )
     }
-    return nextReminders.filter((candidate) => candidate !== evicted)
+    return merged.filter((reminder) => !evicted.has(reminder))
 }
 
 function getElapsedMs(reminder: Reminder, nowMs: number): number {
     return nowMs - Date.parse(reminder.fireAt)
+}
+
+export function isReminderDue(reminder: Reminder, nowMs: number): boolean {
+    return getElapsedMs(reminder, nowMs) >= 0
 }
 
 /** Marks due reminders as fired, and drops cancelled and expired ones. Unchanged records keep their identity. */
@@ -61,7 +65,7 @@ export function advanceReminders(
                     OVERDUE_RETENTION_DAYS * MS_PER_DAY,
         )
         .map((reminder) =>
-            reminder.state === 'scheduled' && getElapsedMs(reminder, nowMs) >= 0
+            reminder.state === 'scheduled' && isReminderDue(reminder, nowMs)
                 ? { ...reminder, state: 'fired' }
                 : reminder,
         )
@@ -116,6 +120,12 @@ export const selectActiveReminders = memoizeByIdentity(
 export const selectScheduledReminders = memoizeByIdentity(
     ({ reminders }: ReminderState): readonly Reminder[] =>
         reminders.filter(({ state }) => state === 'scheduled'),
+)
+
+/** Reminders whose time has passed and that the user has not acknowledged, earliest first. */
+export const selectOverdueReminders = memoizeByIdentity(
+    ({ reminders }: ReminderState): readonly Reminder[] =>
+        reminders.filter(({ state }) => state === 'fired'),
 )
 
 /** The photos that have an upcoming reminder. */

@@ -1,4 +1,5 @@
 import type { Reminder } from '../../domain/reminder'
+import { isReminderDue } from '../../domain/reminderList'
 import type { Dependencies } from '../dependencies'
 import { reconcileReminders } from './reconcileReminders'
 
@@ -19,4 +20,17 @@ export async function cancelReminders(
         ),
     })
     await reconcileReminders(dependencies)
+}
+
+/** Removes the photo's overdue reminders and keeps its upcoming ones. */
+export function dismissDueReminders(
+    dependencies: Dependencies,
+    photoId: string,
+): Promise<void> {
+    const nowMs = Date.now()
+    return cancelReminders(
+        dependencies,
+        (reminder) =>
+            reminder.photoId === photoId && isReminderDue(reminder, nowMs),
+    )
 }

@@ -1,8 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes'
 import type { Photo } from '../../domain/photo'
 import type { Dependencies } from '../dependencies'
-import { reconcileReminders } from './reconcileReminders'
-import { storeReminder } from './storeReminder'
+import { addReminders, createReminder } from './addReminders'
 
 /** Does nothing unless `autoReminderOn` is set and the notification permission is granted. */
 export async function scheduleAutoReminder(
@@ -14,10 +13,10 @@ export async function scheduleAutoReminder(
     if (!settings.autoReminderOn || permissions.notifications !== 'granted') {
         return
     }
-    await storeReminder(dependencies, {
+    const reminder = createReminder({
         photoId: photo.id,
         fireAt: addMinutes(photo.capturedAt, settings.autoReminderDelayMin),
         soundId: settings.defaultSoundId,
     })
-    await reconcileReminders(dependencies)
+    await addReminders(dependencies, [reminder])
 }
