@@ -1,0 +1,147 @@
+import type { Company } from '../../domain/company'
+import { formatDate } from '../../domain/dateTime'
+import type { ExportPhoto } from '../exportPhoto'
+import { createColumn, createRow, createText, type Box } from './boxes'
+import type { ReportContext } from './pageLayout'
+import { formatNumberRanges } from './plotMarkers'
+import { wrapText } from './textMetrics'
+
+const LOGO_HEIGHT = 48
+const COMPANY_WIDTH = 340
+const MAX_TITLE_LINE_COUNT = 3
+const STATISTIC_GAP = 10
+const STATISTIC_PADDING = 14
+
+/** One PDF file of a report. */
+export interface Volume {
+    /** Counts from 1. */
+    readonly volumeNumber: number
+    readonly volumeCount: number
+    readonly photos: readonly ExportPhoto[]
+    /** The photos of all volumes. */
+    readonly reportPhotos: readonly ExportPhoto[]
+    readonly company: Company
+    /** `YYYY-MM-DD` */
+    readonly createdDate: string
+}
+
+function listDates({ reportPhotos }: Volume): string[] {
+    const dates = new Set(reportPhotos.map(({ date }) => date))
+    return [...dates].filter((date) => date !== null)
+}
+
+function createLetterhead(
+    { t }: ReportContext,
+    { companyName, authorName }: Company,
+    logoUri: string | undefined,
+): Box {
+    const logo = {
+        html: logoUri
+            ? `<img class="logo" style="max-height:${LOGO_HEIGHT}pt" src="${logoUri}">`
+            : `<div style="height:${LOGO_HEIGHT}pt"></div>`,
+        height: LOGO_HEIGHT,
+    }
+    const author =
+        authorName.trim() && t('pdf.preparedBy', { name: authorName })
+    const names = createColumn(
+        [
+            createText(companyName, COMPANY_WIDTH, {
+                fontSize: 12,
+                isBold: true,
+            }),
+            createText(author, COMPANY_WIDTH, { fontSize: 10 }),
+        ],
+        { className: 'end', width: COMPANY_WIDTH, gap: 2 },
+    )
+    return createRow([logo, names], { className: 'centered spread' })
+}
+
+function createTitle(context: ReportContext, volume: Volume): Box {
+    const { options, language, t } = context
+    const width = context.layout.contentWidth
+    const titleFont = [30, 24]
+        .map((fontSize) => ({ fontSize, isBold: true }))
+        .find(
+            (font) =>
+                wrapText(options.title, width, font).length <=
+                MAX_TITLE_LINE_COUNT,
+        ) ?? { fontSize: 19, isBold: true }
+    const dateRange = listDates(volume)
+        .filter((_, index, dates) => index === 0 || index === dates.length - 1)
+        .map((date) => formatDate(date, language, 'long'))
+        .join(' – ')
+    const volumeLabel = t('pdf.volume', {
+        volume: volume.volumeNumber,
+        total: volume.volumeCount,
+        range: formatNumberRanges(volume.photos.map(({ number }) => number)),
+    })
+    const accentStyle = { fontSize: 13, isBold: true, className: 'accent' }
+
+    return createColumn(
+        [
+            createText(options.projectName, width, accentStyle),
+            createText(options.title, width, titleFont),
+            createText(dateRange, width, { fontSize: 13, className: 'muted' }),
+            volume.volumeCount > 1
+                ? createText(volumeLabel, width, accentStyle)
+                : null,
+        ],
+        { gap: 4 },
+    )
+}
+
+function createStatistics(
+    { layout, language, t }: ReportContext,
+    volume: Volume,
+): Box {
+    const dayCount = listDates(volume).length
+    const statistics = [
+        { label: t('pdf.photos'), value: String(volume.reportPhotos.length) },
+        ...(dayCount > 0
+            ? [{ label: t('pdf.days'), value: String(dayCount) }]
+            : []),
+        {
+            label: t('pdf.created'),
+            value: formatDate(volume.createdDate, language, 'medium'),
+        },
+    ]
+    const width =
+        (layout.contentWidth + STATISTIC_GAP) / statistics.length -
+        STATISTIC_GAP
+    const textWidth = width - 2 * STATISTIC_PADDING
+    const cards = statistics.map(({ label, value }) =>
+        createColumn(
+            [
+                createText(label, textWidth, {
+                    fontSize: 9.5,
+                    className: 'muted',
+                }),
+                createText(value, textWidth, { fontSize: 17, isBold: true }),
+            ],
+            {
+                className: 'statistic',
+                width,
+                gap: 3,
+                paddingX: STATISTIC_PADDING,
+                paddingY: 11,
+            },
+        ),
+    )
+    return createRow(cards, { className: 'stretched spread' })
+}
+
+/** Letterhead, title and counts. The height does not depend on `logoUri`. */
+export function createCoverHeader(
+    context: ReportContext,
+    volume: Volume,
+    logoUri?: string,
+): Box {
+    const overview = createColumn(
+        [createTitle(context, volume), createStatistics(context, volume)],
+        { gap: 22 },
+    )
+    return createColumn(
+        [createLetterhead(context, volume.company, logoUri), overview],
+        { gap: 44 },
+    )
+}

@@ -1,0 +1,107 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme'
+
+/**
+ * Advance widths in em; the first matching pattern applies. Android prints with JavaScript disabled, so text
+ * cannot be measured. Each value is at or above its class's average in Noto Sans, the widest system font.
+ */
+const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
+    [/[\p{Mn}\p{Cf}\n]/u, 0],
+    [/[ !'(),.:;Iijl|·-]/, 0.32],
+    [/[frt°/]/, 0.42],
+    [/[MWmw@%ЖМЫжмшщыю]/, 0.95],
+    [/[ШЩЮ]/, 1.05],
+    [/[A-ZÀ-ÞА-Я&]/, 0.76],
+    [/[\d+±aceksvxyz–]/, 0.58],
+    // The rest of Latin, Greek and Cyrillic.
+    [/[!-\u052F]/, 0.64],
+    [/[سشصض]/, 1.1],
+    [/[\u0600-\u06FF]/, 0.62],
+    [/[\p{Script=Devanagari}\p{Script=Gujarati}]/u, 0.72],
+    [/[\p{Script=Telugu}\p{Script=Kannada}]/u, 0.9],
+    [/[\p{Script=Tamil}\p{Script=Malayalam}]/u, 1.1],
+    [/[\u3000-\u9FFF\uFF00-\uFFEF]/, 1.05],
+    // Multi-em dashes, Arabic phrase ligatures and cuneiform.
+    [/[\u2E3A\u2E3B\uFDF0-\uFDFD\u{12000}-\u{1254F}]/u, 8],
+]
+const DEFAULT_CHARACTER_WIDTH = 1.3
+const BOLD_WIDTH_FACTOR = 1.07
+
+/** Anything beyond Latin, Greek, Cyrillic and general punctuation. */
+const TALL_SCRIPT_PATTERN = /[\u0530-\u1DFF\u2E80-\uFFFF]/
+
+/** Lengths are in points. */
+export interface Font {
+    readonly fontSize: number
+    readonly isBold?: boolean
+}
+
+const widthsByCharacter = new Map<string, number>()
+
+function getCharacterWidth(character: string): number {
+    let width = widthsByCharacter.get(character)
+    if (width === undefined) {
+        const match = CHARACTER_WIDTHS.find(([pattern]) =>
+            pattern.test(character),
+        )
+        width = match?.[1] ?? DEFAULT_CHARACTER_WIDTH
+        widthsByCharacter.set(character, width)
+    }
+    return width
+}
+
+export function estimateTextWidth(text: string, font: Font): number {
+    let widthEm = 0
+    for (const character of text) {
+        widthEm += getCharacterWidth(character)
+    }
+    return widthEm * font.fontSize * (font.isBold ? BOLD_WIDTH_FACTOR : 1)
+}
+
+export function getLineHeight(text: string, { fontSize }: Font): number {
+    return fontSize * (TALL_SCRIPT_PATTERN.test(text) ? 1.5 : 1.25)
+}
+
+function wrapParagraph(paragraph: string, width: number, font: Font): string[] {
+    const lines: string[] = []
+    let line = ''
+    let lineWidth = 0
+    const breakBefore = (nextWidth: number): void => {
+        if (line !== '' && lineWidth + nextWidth > width) {
+            lines.push(line)
+            line = ''
+            lineWidth = 0
+        }
+    }
+
+    for (const word of paragraph.match(/[^ ]+ ?| /g) ?? []) {
+        const wordWidth = estimateTextWidth(word, font)
+        breakBefore(wordWidth)
+        for (const segment of wordWidth > width
+            ? splitGraphemes(word)
+            : [word]) {
+            const segmentWidth = estimateTextWidth(segment, font)
+            breakBefore(segmentWidth)
+            line += segment
+            lineWidth += segmentWidth
+        }
+    }
+    return [...lines, line]
+}
+
+/** The estimated lines of `text`. Each keeps its trailing space or line break, so joining them restores `text`. */
+export function wrapText(text: string, width: number, font: Font): string[] {
+    const paragraphs = text.match(/[^\n]+\n?|\n/g) ?? []
+    return paragraphs.flatMap((paragraph) =>
+        wrapParagraph(paragraph, width, font),
+    )
+}
+
+/** Trims each line, converts every line separator to `\n` and reduces consecutive empty lines to one. */
+export function normalizeLineBreaks(text: string): string {
+    return text
+        .split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/)
+        .map((line) => line.trim())
+        .join('\n')
+        .replace(/\n{3,}/g, '\n\n')
+        .trim()
+}
