@@ -13,3 +13,11 @@ export type MapImageRequest = Coordinates & MapImageOptions
 
 /** The limit of the Web Mercator projection. */
 export const MAX_MAP_LATITUDE = 85.0511
+
+/** The text that Mapbox requires beside a map image. It is the same in every language. */
+export function getMapAttribution(mapStyle: MapStyle): string {
+    const attribution = '©\u00A0Mapbox ©\u00A0OpenStreetMap'
+    return mapStyle === 'satellite'
+        ? `${attribution} ©\u00A0Maxar`
+        : attribution
+}

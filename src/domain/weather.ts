@@ -19,3 +19,4 @@ export const WeatherSnapshotSchema = v.object({
 })
 
 export type WeatherSnapshot = v.InferOutput<typeof WeatherSnapshotSchema>
+export type WeatherCondition = WeatherSnapshot['condition']

@@ -1,0 +1,191 @@
+import type { MapStyle } from './mapImage'
+
+/** Every text color has a contrast of at least 4.5:1 on `surface`, over a white and over a black photo. */
+export interface TemplatePalette {
+    /** `#RRGGBBAA` */
+    readonly surface: string
+    readonly text: string
+    readonly muted: string
+    readonly accent: string
+    readonly onAccent: string
+    readonly mapStyle: MapStyle
+}
+
+export const TEMPLATE_PALETTES = {
+    charcoal: {
+        surface: '#101413CC',
+        text: '#FFFFFF',
+        muted: '#D0D7D5',
+        accent: '#9DF2E6',
+        onAccent: '#00201D',
+        mapStyle: 'streets',
+    },
+    graphite: {
+        surface: '#141414D1',
+        text: '#FFFFFF',
+        muted: '#D6D6D6',
+        accent: '#FFFFFF',
+        onAccent: '#141414',
+        mapStyle: 'streets',
+    },
+    cyan: {
+        surface: '#03171CD9',
+        text: '#E6FDFF',
+        muted: '#8FE3EC',
+        accent: '#5CF2FF',
+        onAccent: '#03171C',
+        mapStyle: 'dark',
+    },
+    phosphor: {
+        surface: '#031405E0',
+        text: '#C9FFC4',
+        muted: '#8FDC8A',
+        accent: '#6BFF5E',
+        onAccent: '#031405',
+        mapStyle: 'satellite',
+    },
+    ember: {
+        surface: '#120D08E0',
+        text: '#FFF4E5',
+        muted: '#E0C7A6',
+        accent: '#FFA63D',
+        onAccent: '#1F1200',
+        mapStyle: 'dark',
+    },
+    midnight: {
+        surface: '#050A14D6',
+        text: '#FFFFFF',
+        muted: '#CBD3E0',
+        accent: '#6FF7A0',
+        onAccent: '#04210F',
+        mapStyle: 'streets',
+    },
+    navy: {
+        surface: '#141B33E6',
+        text: '#FFFFFF',
+        muted: '#C5CEE8',
+        accent: '#8FBCFF',
+        onAccent: '#0B1530',
+        mapStyle: 'dark',
+    },
+    cobalt: {
+        surface: '#0B3A82F0',
+        text: '#FFFFFF',
+        muted: '#CFE0FA',
+        accent: '#BFE3FF',
+        onAccent: '#0B3A82',
+        mapStyle: 'light',
+    },
+    forest: {
+        surface: '#16352AF2',
+        text: '#FAF8EE',
+        muted: '#C5D6C6',
+        accent: '#F3DE8A',
+        onAccent: '#16352A',
+        mapStyle: 'satellite',
+    },
+    gold: {
+        surface: '#000000A6',
+        text: '#FFFFFF',
+        muted: '#EDE8DF',
+        accent: '#F5DEA3',
+        onAccent: '#241A00',
+        mapStyle: 'streets',
+    },
+    sunflower: {
+        surface: '#000000A6',
+        text: '#FFFFFF',
+        muted: '#EDEDED',
+        accent: '#FFD54F',
+        onAccent: '#241A00',
+        mapStyle: 'streets',
+    },
+    smoke: {
+        surface: '#0000008F',
+        text: '#FFFFFF',
+        muted: '#FFFFFF',
+        accent: '#FFFFFF',
+        onAccent: '#141414',
+        mapStyle: 'streets',
+    },
+    film: {
+        surface: '#140800B8',
+        text: '#FFB866',
+        muted: '#FFB866',
+        accent: '#FFE0B8',
+        onAccent: '#140800',
+        mapStyle: 'dark',
+    },
+    teal: {
+        surface: '#FFFFFFF2',
+        text: '#161D1C',
+        muted: '#4A5553',
+        accent: '#006A63',
+        onAccent: '#FFFFFF',
+        mapStyle: 'streets',
+    },
+    blue: {
+        surface: '#FFFFFFF2',
+        text: '#15191E',
+        muted: '#515A66',
+        accent: '#0B57A8',
+        onAccent: '#FFFFFF',
+        mapStyle: 'streets',
+    },
+    red: {
+        surface: '#FFFFFFF7',
+        text: '#1A1414',
+        muted: '#5A5050',
+        accent: '#BA1A1A',
+        onAccent: '#FFFFFF',
+        mapStyle: 'light',
+    },
+    white: {
+        surface: '#FFFFFFFF',
+        text: '#141414',
+        muted: '#555555',
+        accent: '#141414',
+        onAccent: '#FFFFFF',
+        mapStyle: 'light',
+    },
+    ivory: {
+        surface: '#FBF5E6FA',
+        text: '#2A2118',
+        muted: '#625443',
+        accent: '#9A3F1B',
+        onAccent: '#FFF8EC',
+        mapStyle: 'light',
+    },
+    yellow: {
+        surface: '#FFC53DFF',
+        text: '#1A1400',
+        muted: '#4A3900',
+        accent: '#1A1400',
+        onAccent: '#FFC53D',
+        mapStyle: 'light',
+    },
+    crimson: {
+        surface: '#B3191EFF',
+        text: '#FFFFFF',
+        muted: '#FFE3E0',
+        accent: '#FFFFFF',
+        onAccent: '#B3191E',
+        mapStyle: 'light',
+    },
+    kraft: {
+        surface: '#DDBF94FF',
+        text: '#2B1C0C',
+        muted: '#523A1E',
+        accent: '#5E2410',
+        onAccent: '#F6E7CF',
+        mapStyle: 'light',
+    },
+    lime: {
+        surface: '#DDF93CFF',
+        text: '#141A00',
+        muted: '#3C4700',
+        accent: '#141A00',
+        onAccent: '#DDF93C',
+        mapStyle: 'streets',
+    },
+} satisfies Record<string, TemplatePalette>

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { hasSlotExcept, type SlotName } from '../slotPresence'
+import { useStamp } from '../StampContext'
+import { PanelOutline } from './PanelOutline'
+import { Scrim } from './Scrim'
+import { Spacer } from './Spacer'
+
+interface MovablePanelProps {
+    /** In stamp units. A widened panel may use the photo's whole width instead. */
+    readonly maxWidth: number
+    /** Makes a panel that shows a position as wide as `maxWidth`, rather than as wide as its content. */
+    readonly isStretched?: boolean
+    /** Slots that the layout shows outside this panel. */
+    readonly externalSlots?: readonly SlotName[]
+    readonly children: ReactNode
+}
+
+/**
+ * Positions the main panel in the area that the other parts of the stamp leave free, so that it covers
+ * none of them. Renders no panel when it has no slot to show.
+ */
+export function MovablePanel({
+    maxWidth,
+    isStretched,
+    externalSlots = [],
+    children,
+}: MovablePanelProps): ReactNode {
+    const stamp = useStamp()
+    const { content, direction, fit, margin, unit, onPanelLayout } = stamp
+    const { x, y } = stamp.layout
+
+    if (!hasSlotExcept(stamp, ...externalSlots)) {
+        return <Spacer />
+    }
+    const availableWidth = stamp.width - 2 * margin
+    const widthLimit = fit.isWidened
+        ? availableWidth
+        : Math.min(maxWidth * unit, availableWidth)
+    const startFraction = direction === 'rtl' ? 1 - x : x
+
+    return (
+        <View style={styles.area}>
+            <Spacer fraction={y} />
+            <View style={[styles.row, { padding: margin }]}>
+                {stamp.surfaceType === 'scrim' && <Scrim />}
+                <View style={{ flexGrow: startFraction }} />
+                <View
+                    testID="stamp-panel"
+                    style={
+                        isStretched && content.coordinates !== null
+                            ? { width: widthLimit }
+                            : { maxWidth: widthLimit }
+                    }
+                    onLayout={({ nativeEvent: { layout } }) => {
+                        onPanelLayout?.({
+                            width: layout.width + 2 * margin,
+                            height: layout.height + 2 * margin,
+                        })
+                    }}
+                >
+                    {children}
+                    <PanelOutline />
+                </View>
+                <View style={{ flexGrow: 1 - startFraction }} />
+            </View>
+            <Spacer fraction={1 - y} />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    area: { flexGrow: 1 },
+    row: { flexDirection: 'row' },
+})

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { TextColumn } from '../primitives/flexContainers'
+import { WeatherValues } from '../slots/WeatherSlot'
+import { useStamp } from '../StampContext'
+import { Surface } from './Surface'
+
+export function WeatherStrip(): ReactNode {
+    const { content, snapshot } = useStamp()
+
+    if (
+        content.weather === null ||
+        snapshot.stampSettings.weatherLayout !== 'bottom_strip'
+    ) {
+        return null
+    }
+    return (
+        <View testID="stamp-bottom_strip">
+            <Surface isFullBleed padding="compact">
+                <TextColumn alignment="center">
+                    <WeatherValues />
+                </TextColumn>
+            </Surface>
+        </View>
+    )
+}

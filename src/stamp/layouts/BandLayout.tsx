@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { PanelOutline } from '../containers/PanelOutline'
+import { Spacer } from '../containers/Spacer'
+import { Surface } from '../containers/Surface'
+import { TopCorners } from '../containers/TopCorners'
+import { Divider } from '../primitives/Divider'
+import { Row, TextColumn } from '../primitives/flexContainers'
+import { hasAnySlot, hasSlot } from '../slotPresence'
+import { AddressSlot } from '../slots/AddressSlot'
+import { DateTimeSlot } from '../slots/dateTimeSlots'
+import { LogoSlot } from '../slots/LogoSlot'
+import { MapSlot } from '../slots/MapSlot'
+import { AltitudeAndBearingRow } from '../slots/measurementSlots'
+import { NotesSlot } from '../slots/NotesSlot'
+import { PositionSlot } from '../slots/PositionSlot'
+import { InlineWeatherSlot } from '../slots/WeatherSlot'
+import { useStamp } from '../StampContext'
+
+// Widths are in stamp units.
+const MIN_TWO_COLUMN_WIDTH = 98
+const IMAGE_WIDTH = 17
+
+/** Caption Band: an opaque band along the bottom edge, with the measurements in their own column. */
+export function BandLayout(): ReactNode {
+    const stamp = useStamp()
+    const hasCaption = hasSlot(
+        stamp,
+        'notes',
+        'address',
+        'dateTime',
+        'inlineWeather',
+    )
+    const hasMeasurements = hasSlot(stamp, 'position', 'altitude', 'bearing')
+    const imageCount =
+        Number(hasSlot(stamp, 'map')) + Number(hasSlot(stamp, 'logo'))
+    const hasTwoColumns =
+        hasCaption &&
+        hasMeasurements &&
+        !stamp.fit.isWidened &&
+        stamp.width / stamp.unit >=
+            MIN_TWO_COLUMN_WIDTH + imageCount * IMAGE_WIDTH
+    const measurements = (
+        <>
+            <PositionSlot />
+            <AltitudeAndBearingRow />
+        </>
+    )
+
+    return (
+        <>
+            <TopCorners />
+            <Spacer />
+            {hasAnySlot(stamp) && (
+                <View>
+                    <Surface isFullBleed ornamentEdge="top">
+                        <Row>
+                            <TextColumn>
+                                <NotesSlot variant="title" />
+                                <AddressSlot colorRole="muted" />
+                                <DateTimeSlot
+                                    variant={
+                                        hasSlot(stamp, 'notes')
+                                            ? 'body'
+                                            : 'strong'
+                                    }
+                                />
+                                {!hasTwoColumns && measurements}
+                                <InlineWeatherSlot />
+                            </TextColumn>
+                            {hasTwoColumns && (
+                                <>
+                                    <Divider thickness={0.15} />
+                                    <View style={{ maxWidth: 44 * stamp.unit }}>
+                                        {measurements}
+                                    </View>
+                                </>
+                            )}
+                            <LogoSlot />
+                            <MapSlot size={IMAGE_WIDTH} />
+                        </Row>
+                    </Surface>
+                    <PanelOutline />
+                </View>
+            )}
+        </>
+    )
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { MovablePanel } from '../containers/MovablePanel'
+import { PanelSurface } from '../containers/Surface'
+import { TopCorners } from '../containers/TopCorners'
+import { Row, TextColumn } from '../primitives/flexContainers'
+import { AddressHeadingSlot } from '../slots/AddressSlot'
+import { DateTimeSlot } from '../slots/dateTimeSlots'
+import { LogoRow } from '../slots/LogoSlot'
+import { MapSlot } from '../slots/MapSlot'
+import { AltitudeAndBearingRow } from '../slots/measurementSlots'
+import { NotesSlot } from '../slots/NotesSlot'
+import { PositionSlot } from '../slots/PositionSlot'
+import { InlineWeatherSlot } from '../slots/WeatherSlot'
+import { useStamp } from '../StampContext'
+
+/** Default Pro: one card with the map beside the text. */
+export function CardLayout(): ReactNode {
+    const { content } = useStamp()
+
+    return (
+        <>
+            <TopCorners />
+            <MovablePanel maxWidth={95} isStretched>
+                <PanelSurface>
+                    <Row>
+                        <MapSlot size={25} />
+                        <TextColumn>
+                            <LogoRow>
+                                <AddressHeadingSlot />
+                                <PositionSlot
+                                    isHeading={content.address === null}
+                                />
+                                <DateTimeSlot />
+                            </LogoRow>
+                            <AltitudeAndBearingRow />
+                            <InlineWeatherSlot />
+                            <NotesSlot colorRole="accent" />
+                        </TextColumn>
+                    </Row>
+                </PanelSurface>
+            </MovablePanel>
+        </>
+    )
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { MovablePanel } from '../containers/MovablePanel'
+import { PanelSurface, Surface } from '../containers/Surface'
+import { TopCorners } from '../containers/TopCorners'
+import { Row, TextColumn } from '../primitives/flexContainers'
+import { Reticle } from '../primitives/Reticle'
+import { hasAnySlot, hasSlot } from '../slotPresence'
+import { AddressSlot } from '../slots/AddressSlot'
+import { StackedDateTimeSlot } from '../slots/dateTimeSlots'
+import { LogoRow } from '../slots/LogoSlot'
+import { MapSlot } from '../slots/MapSlot'
+import { AltitudeAndBearingRow } from '../slots/measurementSlots'
+import { NotesSlot } from '../slots/NotesSlot'
+import { PositionSlot } from '../slots/PositionSlot'
+import { InlineWeatherSlot } from '../slots/WeatherSlot'
+import { useStamp } from '../StampContext'
+
+/** Sci-Fi HUD: a reticle, a clock in the top corner and a data panel. */
+export function HudLayout(): ReactNode {
+    const stamp = useStamp()
+    const clock = hasSlot(stamp, 'dateTime') && (
+        <Surface padding="compact">
+            <StackedDateTimeSlot
+                hasSeconds
+                variant="headline"
+                colorRole="accent"
+            />
+        </Surface>
+    )
+
+    return (
+        <>
+            {hasAnySlot(stamp) && <Reticle />}
+            <TopCorners start={clock} />
+            <MovablePanel
+                maxWidth={95}
+                isStretched
+                externalSlots={['dateTime']}
+            >
+                <PanelSurface>
+                    <Row>
+                        <MapSlot />
+                        <TextColumn>
+                            <LogoRow>
+                                <PositionSlot isHeading colorRole="accent" />
+                                <AltitudeAndBearingRow colorRole="muted" />
+                            </LogoRow>
+                            <AddressSlot />
+                            <InlineWeatherSlot colorRole="muted" />
+                            <NotesSlot colorRole="accent" />
+                        </TextColumn>
+                    </Row>
+                </PanelSurface>
+            </MovablePanel>
+        </>
+    )
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { StampContext, useStamp, type Alignment } from '../StampContext'
+
+interface TextColumnProps {
+    /** Defaults to the alignment of the enclosing column. */
+    readonly alignment?: Alignment
+    readonly children: ReactNode
+}
+
+/** Stacks slots and fills the free width of a `Row`. It has no row gap, so a missing slot takes no space. */
+export function TextColumn({
+    alignment,
+    children,
+}: TextColumnProps): ReactNode {
+    const stamp = useStamp()
+
+    return (
+        <StampContext value={alignment ? { ...stamp, alignment } : stamp}>
+            <View
+                style={[
+                    styles.column,
+                    alignment !== undefined && { alignItems: alignment },
+                ]}
+            >
+                {children}
+            </View>
+        </StampContext>
+    )
+}
+
+interface RowProps {
+    /** In stamp units. */
+    readonly gap?: number
+    readonly verticalAlignment?: Alignment
+    readonly children: ReactNode
+}
+
+/** Places its children side by side, without wrapping. */
+export function Row({
+    gap = 2.4,
+    verticalAlignment = 'center',
+    children,
+}: RowProps): ReactNode {
+    const { unit } = useStamp()
+    const rowStyle = { columnGap: gap * unit, alignItems: verticalAlignment }
+
+    return <View style={[styles.row, rowStyle]}>{children}</View>
+}
+
+/** Places values side by side and wraps between them before it wraps within one. */
+export function WrappingRow({
+    gap = 2.2,
+    children,
+}: Omit<RowProps, 'verticalAlignment'>): ReactNode {
+    const { alignment, surfaceType, unit } = useStamp()
+    const rowStyle = {
+        columnGap: (surfaceType === 'highlight' ? 0.6 : gap) * unit,
+        justifyContent: alignment,
+    }
+
+    return (
+        <View style={[styles.row, styles.wrapping, rowStyle]}>{children}</View>
+    )
+}
+
+const styles = StyleSheet.create({
+    column: { flexGrow: 1, flexShrink: 1 },
+    row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
+    wrapping: { flexWrap: 'wrap', alignItems: 'center' },
+})

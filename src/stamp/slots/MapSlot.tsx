@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, Text, View } from 'react-native'
+import { getMapAttribution } from '../../domain/mapImage'
+import type { FontFamily } from '../../theme/fonts'
+import { Row } from '../primitives/flexContainers'
+import { MapboxLogo } from '../primitives/MapboxLogo'
+import { StoredImage } from '../primitives/StoredImage'
+import { useStamp } from '../StampContext'
+
+// Sizes are in stamp units.
+const DEFAULT_MAP_SIZE = 23
+const COMPACT_MAP_SIZE = 15
+const ATTRIBUTION_FONT_SIZE = 1.45
+
+const ATTRIBUTION_FONT_FAMILY: FontFamily = 'Inter_500Medium'
+const LIGHT_CAPTION_COLORS = { background: '#FFFFFF', text: '#333333' }
+const DARK_CAPTION_COLORS = { background: '#11161A', text: '#E0E0E0' }
+
+interface AttributionProps {
+    readonly color: string
+}
+
+function Attribution({ color }: AttributionProps): ReactNode {
+    const { palette, unit } = useStamp()
+    const fontSize = ATTRIBUTION_FONT_SIZE * unit
+
+    return (
+        <Text
+            testID="map-attribution"
+            allowFontScaling={false}
+            style={[
+                styles.attribution,
+                { color, fontSize, lineHeight: 1.5 * fontSize },
+            ]}
+        >
+            {getMapAttribution(palette.mapStyle)}
+        </Text>
+    )
+}
+
+interface MapImageProps {
+    readonly path: string
+    /** In points, like `borderRadius`. */
+    readonly size: number
+    readonly borderRadius: number
+}
+
+/** Clips with a parent view, because a radius on the image is a mask that an iOS capture can drop. */
+function MapImage({ path, size, borderRadius }: MapImageProps): ReactNode {
+    const { onImageLoad, onImageError } = useStamp()
+
+    return (
+        <View testID="stamp-map" style={[styles.clip, { borderRadius }]}>
+            <StoredImage
+                path={path}
+                width={size}
+                height={size}
+                onLoad={onImageLoad}
+                onError={onImageError}
+            />
+        </View>
+    )
+}
+
+interface MapSlotProps {
+    /** In stamp units. */
+    readonly size?: number
+}
+
+/** The whole map image, which carries the Mapbox logo in its bottom left corner, above the attribution. */
+export function MapSlot({ size = DEFAULT_MAP_SIZE }: MapSlotProps): ReactNode {
+    const { content, fit, palette, surfaceType, unit } = useStamp()
+
+    if (content.mapImagePath === null) {
+        return null
+    }
+    const width = (fit.isMapCompact ? COMPACT_MAP_SIZE : size) * unit
+    const padding = 0.3 * unit
+    const isRounded = surfaceType === 'rounded' || surfaceType === 'scrim'
+    const isDark =
+        palette.mapStyle === 'dark' || palette.mapStyle === 'satellite'
+    const colors = isDark ? DARK_CAPTION_COLORS : LIGHT_CAPTION_COLORS
+
+    return (
+        <View
+            style={{
+                width,
+                padding,
+                borderRadius: isRounded ? unit + padding : 0,
+                backgroundColor: colors.background,
+            }}
+        >
+            <MapImage
+                path={content.mapImagePath}
+                size={width - 2 * padding}
+                borderRadius={isRounded ? unit : 0}
+            />
+            <Attribution color={colors.text} />
+        </View>
+    )
+}
+
+/** The circle crops the Mapbox logo, so a layout with this slot must also render `RoundMapAttribution`. */
+export function RoundMapSlot(): ReactNode {
+    const { content, fit, palette, unit } = useStamp()
+    const size = (fit.isMapCompact ? 12 : 20) * unit
+    const padding = 0.45 * unit
+
+    if (content.mapImagePath === null) {
+        return null
+    }
+    return (
+        <View
+            style={{
+                padding,
+                borderRadius: size / 2 + padding,
+                backgroundColor: palette.accent,
+            }}
+        >
+            <MapImage
+                path={content.mapImagePath}
+                size={size}
+                borderRadius={size / 2}
+            />
+        </View>
+    )
+}
+
+export function RoundMapAttribution(): ReactNode {
+    const { content, palette, unit } = useStamp()
+
+    if (content.mapImagePath === null) {
+        return null
+    }
+    return (
+        <View style={{ paddingTop: 0.8 * unit }}>
+            <Row gap={1}>
+                <MapboxLogo height={2.6 * unit} color={palette.text} />
+                <Attribution color={palette.muted} />
+            </Row>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    clip: { overflow: 'hidden' },
+    attribution: {
+        fontFamily: ATTRIBUTION_FONT_FAMILY,
+        textAlign: 'center',
+        writingDirection: 'ltr',
+    },
+})
