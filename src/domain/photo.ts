@@ -47,6 +47,8 @@ export const PhotoSchema = v.object({
     directoryName: v.string(),
     /** Without the `.jpg` extension. */
     fileName: v.string(),
+    /** The value of `{seq}` in `directoryName`. Absent for an imported or moved file. */
+    sequenceNumber: v.optional(CountSchema),
     /** Relative to the document directory, like every stored path. */
     originalPath: v.nullable(v.string()),
     /** Pixel size of the upright image. */
@@ -111,6 +113,27 @@ export function hasStampedFile(photo: Photo): boolean {
 
 export function needsSync(photo: Photo): boolean {
     return photo.status !== 'stamped'
+}
+
+/** False for an import and once the original is removed, because a stamp is never drawn over a stamp. */
+export function canRestamp(photo: Photo): boolean {
+    return photo.originalPath !== null
+}
+
+/** True once the stamped file is final. A pending or failed photo always keeps its original. */
+export function canRemoveOriginal(photo: Photo): boolean {
+    return canRestamp(photo) && !needsSync(photo) && !needsRender(photo)
+}
+
+/** Appends an edit to the history and, if the stamp can be redrawn, increments `revision`. */
+export function recordEdit(
+    photo: Photo,
+    type: Photo['edits'][number]['type'],
+    now: Date,
+): Photo {
+    const revision = canRestamp(photo) ? photo.revision + 1 : photo.revision
+    const edit = { type, editedAt: now.toISOString(), revision }
+    return { ...photo, revision, edits: [...photo.edits, edit] }
 }
 
 /** The location that may appear on the stamp, in EXIF and in exports. */

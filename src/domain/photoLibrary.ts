@@ -1,4 +1,4 @@
-import { needsSync, type Photo } from './photo'
+import { hasStampedFile, needsSync, type Photo } from './photo'
 
 /** All records of one `localDate`, newest first, including those in the recycle bin. */
 export interface PhotoDay {
@@ -39,8 +39,10 @@ export function createPhotoSelector(
     )
 }
 
+/** Excludes unrendered photos, which are `pending_sync` while their first requests are in flight. */
 export const selectUnsyncedPhotos = createPhotoSelector(
-    (photo) => photo.deletedAt === null && needsSync(photo),
+    (photo) =>
+        photo.deletedAt === null && needsSync(photo) && hasStampedFile(photo),
 )
 
 export const selectDeletedPhotos = createPhotoSelector(

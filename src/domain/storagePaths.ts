@@ -10,13 +10,19 @@ export const MAPS_DIRECTORY = `${INTERNAL_DIRECTORY}/maps`
 export const SIDECARS_DIRECTORY = `${INTERNAL_DIRECTORY}/records`
 export const MARKUP_DIRECTORY = `${INTERNAL_DIRECTORY}/markup`
 export const LOGOS_DIRECTORY = `${INTERNAL_DIRECTORY}/logos`
+export const JOURNAL_DIRECTORY = `${INTERNAL_DIRECTORY}/journal`
 /** Deleted at each start, so it never holds the only copy of a file. */
 export const TEMPORARY_DIRECTORY = `${INTERNAL_DIRECTORY}/temporary`
 
-export function getStampedPath(
-    photo: Pick<Photo, 'directoryName' | 'fileName'>,
-): string {
+export type PhotoName = Pick<Photo, 'directoryName' | 'fileName'>
+
+export function getStampedPath(photo: PhotoName): string {
     return `${PHOTOS_DIRECTORY}/${photo.directoryName}/${photo.fileName}.jpg`
+}
+
+/** Equal for two names that a case-insensitive file system treats as one. */
+export function getCollisionKey(photo: PhotoName): string {
+    return getStampedPath(photo).toLowerCase()
 }
 
 export function getOriginalPath(photoId: string): string {
@@ -40,4 +46,13 @@ export function getSidecarPath(photoId: string): string {
 
 export function getMarkupPath(photoId: string): string {
     return `${MARKUP_DIRECTORY}/${photoId}.markup.json`
+}
+
+export function getJournalEntryPath(photoId: string): string {
+    return `${JOURNAL_DIRECTORY}/${photoId}.json`
+}
+
+/** Holds the previous stamped file while a render replaces it. */
+export function getRollbackPath(photoId: string): string {
+    return `${JOURNAL_DIRECTORY}/${photoId}.jpg`
 }

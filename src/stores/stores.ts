@@ -2,6 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Database } from '../db/database'
 import { CompanySchema, type Company } from '../domain/company'
 import { InstallationSchema, type Installation } from '../domain/installation'
+import {
+    RecoveryStateSchema,
+    SequenceStateSchema,
+    type RecoveryState,
+    type SequenceState,
+} from '../domain/libraryState'
 import type { PermissionStatuses } from '../domain/permissions'
 import { ProjectStateSchema, type ProjectState } from '../domain/projects'
 import { ReminderStateSchema, type ReminderState } from '../domain/reminder'
@@ -10,8 +16,16 @@ import { NoteStateSchema, type NoteState } from '../domain/savedNotes'
 import { SettingsSchema, type Settings } from '../domain/settings'
 import type { Services } from '../services/services'
 import { createLiveReadingsStore, type LiveReadings } from './liveReadingsStore'
+import {
+    createPendingNoteStore,
+    type PendingNoteStore,
+} from './pendingNoteStore'
 import { createPersistedStore, type PersistedStore } from './persistedStore'
+import { createPhotoStore, type PhotoStore } from './photoStore'
+import { createProviderCaches, type ProviderCaches } from './providerCaches'
+import { createRenderJobStore, type RenderJobStore } from './renderJobStore'
 import { createReportStore, type ReportStore } from './reportStore'
+import { createSyncScanStore, type SyncScanState } from './syncScanStore'
 
 export interface Stores {
     readonly settingsStore: PersistedStore<Settings>
@@ -22,6 +36,13 @@ export interface Stores {
     readonly reminderStore: PersistedStore<ReminderState>
     readonly reportDraftStore: PersistedStore<ReportDraftState>
     readonly reportStore: ReportStore
+    readonly photoStore: PhotoStore
+    readonly sequenceStore: PersistedStore<SequenceState>
+    readonly recoveryStore: PersistedStore<RecoveryState>
+    readonly pendingNoteStore: PendingNoteStore
+    readonly renderJobStore: RenderJobStore
+    readonly syncScanStore: StoreApi<SyncScanState>
+    readonly providerCaches: ProviderCaches
     readonly permissionStore: StoreApi<PermissionStatuses>
     readonly networkStore: StoreApi<{ readonly isOnline: boolean }>
     readonly liveReadingsStore: StoreApi<LiveReadings>
@@ -71,6 +92,21 @@ export function createStores(services: Services): Stores {
             ReportDraftStateSchema,
         ),
         reportStore: createReportStore(database),
+        photoStore: createPhotoStore(services),
+        sequenceStore: createPersistedStore(
+            database,
+            'sequences',
+            SequenceStateSchema,
+        ),
+        recoveryStore: createPersistedStore(
+            database,
+            'recovery',
+            RecoveryStateSchema,
+        ),
+        pendingNoteStore: createPendingNoteStore(),
+        renderJobStore: createRenderJobStore(),
+        syncScanStore: createSyncScanStore(),
+        providerCaches: createProviderCaches(services.fileSystem),
         permissionStore: createStore<PermissionStatuses>(() => ({
             camera: 'undetermined',
             location: 'undetermined',
