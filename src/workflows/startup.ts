@@ -1,9 +1,19 @@
+import { needsRender } from '../domain/photo'
+import { createPhotoSelector } from '../domain/photoLibrary'
+import { TEMPORARY_DIRECTORY } from '../domain/storagePaths'
 import type { Dependencies } from './dependencies'
 import { applyLanguage } from './language'
+import { purgeExpiredPhotos } from './library/purgePhotos'
 import { refreshPermissions } from './permissions'
+import { recoverPhotos } from './recovery/recoverPhotos'
+import { replayJournal } from './recovery/replayJournal'
+import { renderPhoto } from './render/renderPhoto'
+
+const selectUnrenderedPhotos = createPhotoSelector(needsRender)
 
 /** Loads what the first screen needs. Its duration does not depend on the library size. */
 export async function loadAppState(dependencies: Dependencies): Promise<void> {
+    dependencies.fileSystem.deleteDirectory(TEMPORARY_DIRECTORY)
     await Promise.all([
         dependencies.settingsStore.loadState(),
         dependencies.installationStore.loadState(),
@@ -12,7 +22,37 @@ export async function loadAppState(dependencies: Dependencies): Promise<void> {
         dependencies.companyStore.loadState(),
         dependencies.reminderStore.loadState(),
         dependencies.reportDraftStore.loadState(),
+        dependencies.sequenceStore.loadState(),
+        dependencies.recoveryStore.loadState(),
+        dependencies.photoStore.loadNewestShard(),
         refreshPermissions(dependencies),
     ])
     await applyLanguage(dependencies)
+}
+
+/** Finishes the transactions and renders that a kill, a full disk or the background interrupted. */
+export async function resumeRendering(
+    dependencies: Dependencies,
+): Promise<void> {
+    const { logger, photoStore } = dependencies
+    await replayJournal(dependencies)
+    await photoStore.waitForAllShards()
+    for (const { id } of selectUnrenderedPhotos(photoStore.getState())) {
+        await renderPhoto(dependencies, id).catch(logger.logError)
+    }
+}
+
+/** Loads the older shards and repairs the library. A failed step is logged and does not stop the others. */
+export async function runStartupMaintenance(
+    dependencies: Dependencies,
+): Promise<void> {
+    const steps = [
+        replayJournal,
+        recoverPhotos,
+        purgeExpiredPhotos,
+        resumeRendering,
+    ]
+    for (const runStep of steps) {
+        await runStep(dependencies).catch(dependencies.logger.logError)
+    }
 }
