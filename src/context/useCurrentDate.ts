@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react'
 import { getDeviceDateTime } from '../domain/dateTime'
 import { useForegroundEffect } from './useForegroundEffect'
 
-/** The device's calendar date as `YYYY-MM-DD`, updated at midnight and on foreground. */
-export function useCurrentDate(): string {
+/** The current time, updated only at midnight and on foreground. */
+export function useCoarseClock(): Date {
     const [now, setNow] = useState(() => new Date())
 
     useForegroundEffect(() => {
@@ -19,5 +19,10 @@ export function useCurrentDate(): string {
         }
     }, [now])
 
-    return getDeviceDateTime(now).date
+    return now
+}
+
+/** The device's calendar date as `YYYY-MM-DD`. */
+export function useCurrentDate(): string {
+    return getDeviceDateTime(useCoarseClock()).date
 }

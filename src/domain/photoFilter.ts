@@ -1,4 +1,4 @@
-import { needsSync, type Photo } from './photo'
+import { hasStampedFile, needsSync, type Photo } from './photo'
 import { memoizeByIdentity, type PhotoDay } from './photoLibrary'
 import { parseSearchTerms, searchPhotoDay } from './photoSearch'
 
@@ -33,7 +33,8 @@ export function createDayFilter({
     const terms = parseSearchTerms(query)
     const isMatch = (photo: Photo): boolean =>
         photo.deletedAt === null &&
-        (category !== 'pending' || needsSync(photo)) &&
+        (category !== 'pending' ||
+            (needsSync(photo) && hasStampedFile(photo))) &&
         (category !== 'imported' || photo.source === 'imported') &&
         (projectName === undefined || photo.projectName === projectName) &&
         (directoryName === undefined || photo.directoryName === directoryName)
@@ -67,4 +68,35 @@ export function collectSections(
         }
     }
     return { sections, isTruncated: false }
+}
+
+/** The match that follows (`step` 1) or precedes (`step` -1) `photo` in gallery order. `photo` itself need not match. */
+export function findAdjacentPhoto(
+    days: readonly PhotoDay[],
+    filterDay: DayFilter,
+    photo: Photo,
+    step: 1 | -1,
+): Photo | undefined {
+    const dayIndex = days.findIndex(
+        ({ localDate }) => localDate === photo.localDate,
+    )
+    const candidateDays =
+        step === 1
+            ? days.slice(dayIndex)
+            : days.slice(0, dayIndex + 1).reverse()
+    for (const day of candidateDays) {
+        const matches = new Set(filterDay(day))
+        if (matches.size > 0) {
+            const photos = step === 1 ? day.photos : [...day.photos].reverse()
+            // 0 in every day except that of `photo`.
+            const startIndex = photos.findIndex(({ id }) => id === photo.id) + 1
+            const adjacentPhoto = photos
+                .slice(startIndex)
+                .find((candidate) => matches.has(candidate))
+            if (adjacentPhoto) {
+                return adjacentPhoto
+            }
+        }
+    }
+    return undefined
 }

@@ -30,7 +30,7 @@ const REPLACED_CHARACTERS = new RegExp(
     'g',
 )
 
-function normalizeSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
     if (!NON_ASCII.test(text)) {
         return text.toLowerCase()
     }

@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Photo } from '../../domain/photo'
 import type { PhotoSection } from '../../domain/photoFilter'
 import { SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import { DateSectionHeader } from '../DateSectionHeader'
-import { buildGridItems } from './gridItems'
+import { buildGridItems, type GridItem } from './gridItems'
 import { PhotoTile } from './PhotoTile'
 
 interface PhotoGridProps {
@@ -19,6 +19,8 @@ interface PhotoGridProps {
     /** In selection mode, turns each section header into a checkbox. */
     readonly onSectionToggle?: (photos: readonly Photo[]) => void
     readonly onEndReached?: () => void
+    /** A change scrolls to the top. */
+    readonly scrollResetKey?: string
     /** Like `footer`, it scrolls with the grid, inside the screen margins. */
     readonly header?: ReactNode
     readonly footer?: ReactNode
@@ -33,6 +35,7 @@ export function PhotoGrid({
     onPhotoLongPress,
     onSectionToggle,
     onEndReached,
+    scrollResetKey,
     header,
     footer,
 }: PhotoGridProps): ReactNode {
@@ -41,6 +44,11 @@ export function PhotoGrid({
     const headerIndices = items.flatMap((item, index) =>
         item.type === 'header' ? [index] : [],
     )
+
+    const listRef = useRef<FlashListRef<GridItem>>(null)
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    }, [scrollResetKey])
 
     function renderSectionHeader({ date, photos }: PhotoSection): ReactElement {
         const checkbox =
@@ -91,6 +99,7 @@ export function PhotoGrid({
 
     return (
         <FlashList
+            ref={listRef}
             testID="photo-grid"
             data={items}
             keyExtractor={(item) => item.key}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useDependencies } from '../../context/DependenciesContext'
-import { needsRender, type Photo } from '../../domain/photo'
-import { memoizeByIdentity } from '../../domain/photoLibrary'
-import type { ReminderState } from '../../domain/reminder'
+import { hasStampedFile, needsRender, type Photo } from '../../domain/photo'
+import { selectReminderPhotoIds } from '../../domain/reminderList'
 import { PHOTO_OVERLAY_COLORS } from '../../theme/photoOverlayColors'
 import { useAppTheme } from '../../theme/theme'
 import type { IconName } from '../iconName'
@@ -15,20 +14,11 @@ interface PhotoBadge {
     readonly backgroundColor: string
 }
 
-const getPhotoIdsWithReminder = memoizeByIdentity(
-    ({ reminders }: ReminderState) =>
-        new Set(
-            reminders
-                .filter(({ state }) => state === 'scheduled')
-                .map(({ photoId }) => photoId),
-        ),
-)
-
 export function usePhotoBadges(photo: Photo): PhotoBadge[] {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
     const hasReminder = useStore(useDependencies().reminderStore, (state) =>
-        getPhotoIdsWithReminder(state).has(photo.id),
+        selectReminderPhotoIds(state).has(photo.id),
     )
 
     const badges: (PhotoBadge | false)[] = [
@@ -47,12 +37,14 @@ export function usePhotoBadges(photo: Photo): PhotoBadge[] {
             icon: 'tray-arrow-down',
             label: t('common.imported'),
         },
-        photo.status === 'pending_sync' && {
-            icon: 'cloud-sync-outline',
-            label: t('photoGrid.pendingSync'),
-            color: colors.onWarningContainer,
-            backgroundColor: colors.warningContainer,
-        },
+        // A capture is pending_sync while its first requests run.
+        photo.status === 'pending_sync' &&
+            hasStampedFile(photo) && {
+                icon: 'cloud-sync-outline',
+                label: t('photoGrid.pendingSync'),
+                color: colors.onWarningContainer,
+                backgroundColor: colors.warningContainer,
+            },
         photo.status === 'sync_failed' && {
             icon: 'cloud-alert-outline',
             label: t('photoGrid.syncFailed'),

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 import type { Photo } from '../../domain/photo'
+import { togglePhotoIds } from '../../domain/photoSelection'
 import { useBackHandler } from '../useBackHandler'
 
 export interface PhotoSelection {
@@ -22,18 +23,7 @@ export function usePhotoSelection(): PhotoSelection {
     )
 
     function togglePhotos(photos: readonly Photo[]): void {
-        setSelectedIds((currentIds) => {
-            const nextIds = new Set(currentIds)
-            const areAllSelected = photos.every(({ id }) => nextIds.has(id))
-            for (const { id } of photos) {
-                if (areAllSelected) {
-                    nextIds.delete(id)
-                } else {
-                    nextIds.add(id)
-                }
-            }
-            return nextIds
-        })
+        setSelectedIds((currentIds) => togglePhotoIds(currentIds, photos))
     }
 
     function endSelection(): void {

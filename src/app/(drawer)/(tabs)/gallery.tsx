@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { GalleryScreen } from '../../../screens/gallery/GalleryScreen'
+
+export default function GalleryRoute(): ReactNode {
+    return <GalleryScreen />
+}

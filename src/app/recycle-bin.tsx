@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { RecycleBinScreen } from '../screens/recycleBin/RecycleBinScreen'
+
+export default function RecycleBinRoute(): ReactNode {
+    return <RecycleBinScreen />
+}

@@ -1,0 +1,154 @@
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ActionBar, ActionBarItem } from '../../components/ActionBar'
+import { ExportBottomSheet } from '../../components/ExportBottomSheet'
+import { ProjectBottomSheet } from '../../components/ProjectBottomSheet'
+import { useBusyState } from '../../components/useBusyState'
+import { useProjectMove } from '../../components/useProjectMove'
+import { useUndoableDelete } from '../../components/useUndoableDelete'
+import { useDependencies } from '../../context/DependenciesContext'
+import type { Photo } from '../../domain/photo'
+import { CARD_RADIUS, SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
+import { startReportDraft } from '../../workflows/reports/startReportDraft'
+
+interface SelectionToolbarProps {
+    readonly selectedIds: ReadonlySet<string>
+    /** Called after an action that consumes the selection has succeeded. */
+    readonly onComplete: () => void
+}
+
+interface OpenSheet {
+    readonly type: 'export' | 'move'
+    readonly photos: readonly Photo[]
+}
+
+/** `undefined` if `photos` belong to different projects. */
+function getCommonProjectName(
+    photos: readonly Photo[],
+): string | null | undefined {
+    const projectName = photos[0]?.projectName
+    return photos.every((photo) => photo.projectName === projectName)
+        ? projectName
+        : undefined
+}
+
+export function SelectionToolbar({
+    selectedIds,
+    onComplete,
+}: SelectionToolbarProps): ReactNode {
+    const { t } = useTranslation()
+    const { colors } = useAppTheme()
+    const dependencies = useDependencies()
+    const movePhotos = useProjectMove()
+    const deleteWithUndo = useUndoableDelete()
+    const reportState = useBusyState()
+    const moveState = useBusyState()
+    const deleteState = useBusyState()
+    const [sheet, setSheet] = useState<OpenSheet | null>(null)
+    const photoIds = [...selectedIds]
+    const count = photoIds.length
+    const disabled =
+        count === 0 ||
+        reportState.isBusy ||
+        moveState.isBusy ||
+        deleteState.isBusy
+
+    function openSheet(type: OpenSheet['type']): void {
+        setSheet({
+            type,
+            photos: photoIds.flatMap(
+                (id) => dependencies.photoStore.getPhoto(id) ?? [],
+            ),
+        })
+    }
+
+    function closeSheet(): void {
+        setSheet(null)
+    }
+
+    async function startReport(): Promise<void> {
+        await startReportDraft(dependencies, photoIds)
+        router.push('/report-builder')
+    }
+
+    return (
+        <View
+            style={[
+                styles.toolbar,
+                { backgroundColor: colors.secondaryContainer },
+            ]}
+        >
+            <ActionBar>
+                <ActionBarItem
+                    icon="share-variant-outline"
+                    label={t('gallery.export')}
+                    disabled={disabled}
+                    onPress={() => {
+                        openSheet('export')
+                    }}
+                />
+                <ActionBarItem
+                    icon="file-document-plus-outline"
+                    label={t('gallery.report')}
+                    disabled={disabled}
+                    isBusy={reportState.isBusy}
+                    onPress={() => {
+                        reportState.trackTask(startReport().then(onComplete))
+                    }}
+                />
+                <ActionBarItem
+                    icon="folder-move-outline"
+                    label={t('gallery.move')}
+                    disabled={disabled}
+                    isBusy={moveState.isBusy}
+                    onPress={() => {
+                        openSheet('move')
+                    }}
+                />
+                <ActionBarItem
+                    icon="trash-can-outline"
+                    label={t('common.delete')}
+                    disabled={disabled}
+                    isBusy={deleteState.isBusy}
+                    onPress={() => {
+                        deleteState.trackTask(
+                            deleteWithUndo(photoIds).then(onComplete),
+                        )
+                    }}
+                />
+            </ActionBar>
+            {sheet?.type === 'export' && (
+                <ExportBottomSheet
+                    photos={sheet.photos}
+                    name={
+                        getCommonProjectName(sheet.photos) ??
+                        t('gallery.exportName')
+                    }
+                    onClose={closeSheet}
+                />
+            )}
+            {sheet?.type === 'move' && (
+                <ProjectBottomSheet
+                    title={t('projects.moveTitle')}
+                    selectedName={getCommonProjectName(sheet.photos)}
+                    onSelect={(name) => {
+                        moveState.trackTask(
+                            movePhotos(photoIds, name).then(onComplete),
+                        )
+                    }}
+                    onClose={closeSheet}
+                />
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    toolbar: {
+        marginHorizontal: SCREEN_MARGIN,
+        marginVertical: 8,
+        borderRadius: CARD_RADIUS,
+    },
+})

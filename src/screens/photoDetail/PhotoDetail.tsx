@@ -1,0 +1,136 @@
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { HeaderAction } from '../../components/HeaderAction'
+import { Screen, ScreenScrollView } from '../../components/Screen'
+import { ScreenHeader } from '../../components/ScreenHeader'
+import { useBusyState } from '../../components/useBusyState'
+import { useDependencies } from '../../context/DependenciesContext'
+import { hasStampedFile, needsRender, type Photo } from '../../domain/photo'
+import { getStampedPath } from '../../domain/storagePaths'
+import {
+    shareOriginalPhoto,
+    shareStampedPhoto,
+} from '../../workflows/sharePhoto'
+import { IntegrityCard } from './IntegrityCard'
+import { PhotoActions } from './PhotoActions'
+import { PhotoCarousel } from './PhotoCarousel'
+import type { PhotoVariant } from './PhotoImage'
+import { PhotoMenu } from './PhotoMenu'
+import { CaptureSection, FileSection } from './PhotoMetadata'
+import { PhotoNotices } from './PhotoNotices'
+import { PhotoViewer } from './PhotoViewer'
+import { useHasFile } from './useHasFile'
+import { usePhotoPager } from './usePhotoPager'
+
+interface PhotoDetailProps {
+    readonly photo: Photo
+}
+
+export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
+    const { t } = useTranslation()
+    const dependencies = useDependencies()
+    const pager = usePhotoPager(photo)
+    const hasFile = useHasFile(
+        hasStampedFile(photo) ? getStampedPath(photo) : null,
+    )
+    const hasOriginal = useHasFile(photo.originalPath)
+    const [viewerVariant, setViewerVariant] = useState<PhotoVariant | null>(
+        null,
+    )
+    // Android rejects a share request while another one is open.
+    const { isBusy: isSharing, trackTask } = useBusyState()
+    const isFileCurrent = hasFile && !needsRender(photo)
+    const canShareStamped = isFileCurrent && !isSharing
+
+    function shareStamped(): void {
+        trackTask(shareStampedPhoto(dependencies, photo.id))
+    }
+
+    function shareOriginal(): void {
+        trackTask(shareOriginalPhoto(dependencies, photo.id))
+    }
+
+    function viewOriginal(): void {
+        setViewerVariant('original')
+    }
+
+    const header = (
+        <ScreenHeader title={photo.fileName}>
+            {hasOriginal && (
+                <HeaderAction
+                    icon="draw"
+                    label={t('photoDetail.markup')}
+                    onPress={() => {
+                        router.push(`/markup/${photo.id}`)
+                    }}
+                />
+            )}
+            <PhotoMenu
+                photo={photo}
+                hasOriginal={hasOriginal}
+                onViewOriginal={viewOriginal}
+                onShareOriginal={shareOriginal}
+            />
+        </ScreenHeader>
+    )
+
+    return (
+        <Screen
+            header={header}
+            footer={
+                <PhotoActions
+                    key={photo.id}
+                    photo={photo}
+                    canShare={canShareStamped}
+                    onShare={shareStamped}
+                />
+            }
+        >
+            <ScreenScrollView>
+                <PhotoCarousel
+                    photo={photo}
+                    pager={pager}
+                    hasFile={hasFile}
+                    onZoom={() => {
+                        setViewerVariant('stamped')
+                    }}
+                />
+                <PhotoNotices
+                    photo={photo}
+                    hasFile={hasFile}
+                    hasOriginal={hasOriginal}
+                />
+                {isFileCurrent && (
+                    <IntegrityCard key={photo.id} photo={photo} />
+                )}
+                <CaptureSection photo={photo} />
+                <FileSection
+                    photo={photo}
+                    hasOriginal={hasOriginal}
+                    onViewOriginal={viewOriginal}
+                />
+            </ScreenScrollView>
+            {viewerVariant !== null && (
+                <PhotoViewer
+                    photo={photo}
+                    variant={viewerVariant}
+                    pager={pager}
+                    canShare={
+                        viewerVariant === 'original'
+                            ? !isSharing
+                            : canShareStamped
+                    }
+                    onShare={
+                        viewerVariant === 'original'
+                            ? shareOriginal
+                            : shareStamped
+                    }
+                    onClose={() => {
+                        setViewerVariant(null)
+                    }}
+                />
+            )}
+        </Screen>
+    )
+}
