@@ -11,8 +11,13 @@ export const MARKUP_COLORS = [
 
 export type MarkupColor = (typeof MARKUP_COLORS)[number]
 
-/** Lengths are fractions of the photo's short side. */
+export const MAX_MARKUP_TEXT_GRAPHEMES = 80
+
+/** A fraction of the photo's short side. */
 export const MARKUP_STROKE_WIDTH = 0.012
+
+/** Multiples of a label's font size. */
+export const LABEL_METRICS = { lineHeight: 1.5, paddingX: 0.5, paddingY: 0.1 }
 
 const ColorSchema = v.picklist(MARKUP_COLORS)
 const PositionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1))

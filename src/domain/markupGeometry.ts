@@ -1,5 +1,12 @@
-import { MARKUP_STROKE_WIDTH, type Point, type StrokeShape } from './markup'
+import {
+    LABEL_METRICS,
+    MARKUP_STROKE_WIDTH,
+    type Point,
+    type StrokeShape,
+    type TextShape,
+} from './markup'
 import type { PixelSize } from './photo'
+import { countGraphemes } from './text'
 
 export interface Bounds {
     readonly left: number
@@ -11,6 +18,8 @@ export interface Bounds {
 const ELLIPSE_SEGMENT_COUNT = 120
 const ARROWHEAD_LENGTH = 5 * MARKUP_STROKE_WIDTH
 const ARROWHEAD_ANGLE_RADIANS = Math.PI / 6
+/** A multiple of the font size. */
+const AVERAGE_GRAPHEME_WIDTH = 0.6
 
 export function getShortSide({ width, height }: PixelSize): number {
     return Math.min(width, height)
@@ -34,6 +43,24 @@ export function getBounds(points: readonly Point[]): Bounds {
         top,
         width: Math.max(...xValues) - left,
         height: Math.max(...yValues) - top,
+    }
+}
+
+/** The approximate box of a label in pixels of `size`, for touch handling. The exact box depends on the font. */
+export function estimateLabelBounds(shape: TextShape, size: PixelSize): Bounds {
+    const { lineHeight, paddingX, paddingY } = LABEL_METRICS
+    const fontSize = shape.fontSize * getShortSide(size)
+    const unwrappedWidth =
+        fontSize *
+        (countGraphemes(shape.text) * AVERAGE_GRAPHEME_WIDTH + 2 * paddingX)
+    const lineCount = Math.ceil(unwrappedWidth / size.width)
+    const width = Math.min(unwrappedWidth, size.width)
+    const height = fontSize * (lineCount * lineHeight + 2 * paddingY)
+    return {
+        left: shape.position.x * (size.width - width),
+        top: shape.position.y * (size.height - height),
+        width,
+        height,
     }
 }
 

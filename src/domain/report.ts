@@ -33,12 +33,15 @@ export type PaperSize = ReportOptions['paperSize']
 
 const ReportDraftSchema = v.object({
     ...ReportOptionsSchema.entries,
-    id: v.string(),
+    /** Also the name of the directory that holds the PDFs. */
+    id: v.pipe(v.string(), v.regex(/^[\w-]+$/)),
     filter: ReportFilterSchema,
     /** Restricts `filter` to one project, unless it is manual. */
     projectFilter: v.nullable(v.string()),
     /** Imports appear regardless of `filter`. */
     importedPhotoIds: PhotoIdsSchema,
+    /** Photos whose date was assigned in this draft. They appear until the filter changes. */
+    pinnedPhotoIds: v.optional(PhotoIdsSchema, []),
     excludedPhotoIds: PhotoIdsSchema,
 })
 
@@ -48,6 +51,8 @@ export const ReportDraftStateSchema = v.object({
     draft: v.nullish(ReportDraftSchema, null),
     /** True if the user changed `draft` after it was opened or last exported. */
     hasChanges: v.optional(v.boolean(), false),
+    /** Still true at start-up if Android destroyed the activity while photos were being picked for `draft`. */
+    isPickerOpen: v.optional(v.boolean(), false),
 })
 
 export type ReportDraftState = v.InferOutput<typeof ReportDraftStateSchema>
@@ -67,7 +72,16 @@ export function isExported(report: Report): boolean {
     return report.pdfPaths.length > 0
 }
 
-/** Drops the fields that describe an export. */
-export function parseReportDraft(report: Report): ReportDraft {
-    return v.parse(ReportDraftSchema, report)
+/** The PDF of a report that has exactly one volume, otherwise `null`. */
+export function getSinglePdfPath({ pdfPaths }: Report): string | null {
+    const [pdfPath = null, ...otherPaths] = pdfPaths
+    return otherPaths.length === 0 ? pdfPath : null
+}
+
+/** An exported report reopens with the photos of its PDF, because a filter such as Today resolves differently later. */
+export function convertToDraft(report: Report): ReportDraft {
+    const draft = v.parse(ReportDraftSchema, report)
+    return isExported(report)
+        ? { ...draft, filter: { type: 'manual', photoIds: report.photoIds } }
+        : draft
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { Fragment, type ReactNode } from 'react'
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native'
 import Svg, { Polyline } from 'react-native-svg'
 import {
+    LABEL_METRICS,
     MARKUP_STROKE_WIDTH,
     type Markup,
     type StrokeShape,
@@ -23,6 +24,11 @@ interface ShapeProps<Shape> extends PixelSize {
     readonly shape: Shape
 }
 
+/** Unlike `left`, a translation is not swapped in a right-to-left layout. */
+function getPositionStyle(translateX: number, translateY: number): ViewStyle {
+    return { position: 'absolute', transform: [{ translateX }, { translateY }] }
+}
+
 function Stroke({ shape, width, height }: ShapeProps<StrokeShape>): ReactNode {
     const shortSide = getShortSide({ width, height })
     const strokeWidth = MARKUP_STROKE_WIDTH * shortSide
@@ -35,10 +41,8 @@ function Stroke({ shape, width, height }: ShapeProps<StrokeShape>): ReactNode {
         const bounds = getBounds(points)
         const left = Math.floor(bounds.left - strokeWidth)
         const top = Math.floor(bounds.top - strokeWidth)
-        // Unlike `left`, a translation is not swapped in a right-to-left layout.
-        const transform = [{ translateX: left }, { translateY: top }]
         return (
-            <View key={index} style={[styles.strokePart, { transform }]}>
+            <View key={index} style={getPositionStyle(left, top)}>
                 <Svg
                     width={Math.ceil(bounds.width + 2 * strokeWidth) + 1}
                     height={Math.ceil(bounds.height + 2 * strokeWidth) + 1}
@@ -59,17 +63,38 @@ function Stroke({ shape, width, height }: ShapeProps<StrokeShape>): ReactNode {
     })
 }
 
-function Label({ shape, width, height }: ShapeProps<TextShape>): ReactNode {
+function StrokeSelectionFrame({
+    shape,
+    ...size
+}: ShapeProps<StrokeShape>): ReactNode {
+    const { left, top, width, height } = getBounds(traceShape(shape, size))
+
+    return (
+        <View style={[getPositionStyle(left, top), { width, height }]}>
+            <View style={styles.selectionFrame} />
+        </View>
+    )
+}
+
+interface LabelProps extends ShapeProps<TextShape> {
+    readonly isSelected: boolean
+}
+
+function Label({ shape, width, height, isSelected }: LabelProps): ReactNode {
     const { x, y } = shape.position
     const { color, onColor } = MARKUP_PALETTE[shape.color]
     const fontSize = shape.fontSize * getShortSide({ width, height })
     const surfaceStyle = {
         backgroundColor: color,
         borderRadius: fontSize * 0.3,
-        paddingHorizontal: fontSize * 0.5,
-        paddingVertical: fontSize * 0.1,
+        paddingHorizontal: fontSize * LABEL_METRICS.paddingX,
+        paddingVertical: fontSize * LABEL_METRICS.paddingY,
     }
-    const textStyle = { color: onColor, fontSize, lineHeight: fontSize * 1.5 }
+    const textStyle = {
+        color: onColor,
+        fontSize,
+        lineHeight: fontSize * LABEL_METRICS.lineHeight,
+    }
 
     return (
         <View style={StyleSheet.absoluteFill}>
@@ -83,6 +108,7 @@ function Label({ shape, width, height }: ShapeProps<TextShape>): ReactNode {
                     >
                         {shape.text}
                     </Text>
+                    {isSelected && <View style={styles.selectionFrame} />}
                 </View>
                 <View style={{ flexGrow: 1 - x }} />
             </View>
@@ -93,6 +119,8 @@ function Label({ shape, width, height }: ShapeProps<TextShape>): ReactNode {
 
 interface MarkupLayerProps extends PixelSize {
     readonly markup: Markup
+    /** Frames one shape, in the editor. */
+    readonly selectedIndex?: number | null
 }
 
 /** Fills a parent of `width` by `height`. It is never mirrored, because its positions refer to the photo. */
@@ -100,6 +128,7 @@ export function MarkupLayer({
     markup,
     width,
     height,
+    selectedIndex,
 }: MarkupLayerProps): ReactNode {
     const size = { width, height }
 
@@ -107,9 +136,19 @@ export function MarkupLayer({
         <View style={[StyleSheet.absoluteFill, styles.layer]}>
             {markup.shapes.map((shape, index) =>
                 shape.type === 'text' ? (
-                    <Label key={index} shape={shape} {...size} />
+                    <Label
+                        key={index}
+                        shape={shape}
+                        isSelected={index === selectedIndex}
+                        {...size}
+                    />
                 ) : (
-                    <Stroke key={index} shape={shape} {...size} />
+                    <Fragment key={index}>
+                        <Stroke shape={shape} {...size} />
+                        {index === selectedIndex && (
+                            <StrokeSelectionFrame shape={shape} {...size} />
+                        )}
+                    </Fragment>
                 ),
             )}
         </View>
@@ -118,7 +157,17 @@ export function MarkupLayer({
 
 const styles = StyleSheet.create({
     layer: { direction: 'ltr', overflow: 'hidden', pointerEvents: 'none' },
-    strokePart: { position: 'absolute' },
+    selectionFrame: {
+        position: 'absolute',
+        inset: -8,
+        borderRadius: 6,
+        borderWidth: 2,
+        borderStyle: 'dashed',
+        borderColor: MARKUP_PALETTE.white.color,
+        outlineWidth: 1,
+        outlineStyle: 'solid',
+        outlineColor: MARKUP_PALETTE.black.color,
+    },
     labelRow: { flexDirection: 'row' },
     label: { flexShrink: 1 },
     // The system font covers every script that a label can contain.

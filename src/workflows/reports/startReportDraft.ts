@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto'
-import { isExported, parseReportDraft, type Report } from '../../domain/report'
+import { isExported, convertToDraft, type Report } from '../../domain/report'
 import { getDevicePaperSize } from '../../i18n/deviceLocale'
 import type { Dependencies } from '../dependencies'
 
@@ -44,7 +44,7 @@ export async function startReportDraft(
         hasChanges: photoIds !== undefined,
         draft: {
             id: randomUUID(),
-            title: i18n.t('reportBuilder.defaultTitle'),
+            title: i18n.t('pdf.defaultTitle'),
             projectName: projectName ?? '',
             summary: '',
             blocksPerPage: latestReport?.blocksPerPage ?? 2,
@@ -55,6 +55,7 @@ export async function startReportDraft(
                 : { type: 'today' },
             projectFilter: projectName,
             importedPhotoIds: [],
+            pinnedPhotoIds: [],
             excludedPhotoIds: [],
         },
     })
@@ -77,10 +78,11 @@ export async function reopenReport(
     report: Report,
 ): Promise<void> {
     const { reportDraftStore, reportStore } = dependencies
-    if (reportDraftStore.getState().draft?.id !== report.id) {
+    const { draft, hasChanges } = reportDraftStore.getState()
+    if (draft?.id !== report.id || !hasChanges) {
         await archiveActiveDraft(dependencies)
         await reportDraftStore.updateState({
-            draft: parseReportDraft(report),
+            draft: convertToDraft(report),
             hasChanges: !isExported(report),
         })
     }

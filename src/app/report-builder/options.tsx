@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { ReportOptionsScreen } from '../../screens/reports/builder/ReportOptionsScreen'
+
+export default function ReportOptionsRoute(): ReactNode {
+    return <ReportOptionsScreen />
+}

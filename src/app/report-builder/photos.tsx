@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { ManualSelectionScreen } from '../../screens/reports/builder/ManualSelectionScreen'
+
+export default function ManualSelectionRoute(): ReactNode {
+    return <ManualSelectionScreen />
+}

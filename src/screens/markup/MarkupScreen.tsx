@@ -1,0 +1,136 @@
+import { Stack, useLocalSearchParams } from 'expo-router'
+import type { TFunction } from 'i18next'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { EmptyState, LoadingState } from '../../components/EmptyState'
+import { Screen } from '../../components/Screen'
+import { ScreenHeader } from '../../components/ScreenHeader'
+import { useDependencies } from '../../context/DependenciesContext'
+import { usePhoto, usePhotoLibrary } from '../../context/usePhotos'
+import type { MarkupShape } from '../../domain/markup'
+import type { Photo } from '../../domain/photo'
+import { loadTranslator } from '../../i18n/i18n'
+import { readMarkup } from '../../workflows/library/readMarkup'
+import { MarkupEditor } from './MarkupEditor'
+
+interface StatusScreenProps {
+    readonly children: ReactNode
+}
+
+function StatusScreen({ children }: StatusScreenProps): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <Screen header={<ScreenHeader title={t('markup.title')} />}>
+            {children}
+        </Screen>
+    )
+}
+
+type LoadState =
+    | { readonly status: 'loading' | 'failed' }
+    | {
+          readonly status: 'loaded'
+          readonly shapes: MarkupShape[]
+          readonly translateStamp: TFunction
+      }
+
+interface MarkupLoaderProps {
+    readonly photo: Photo
+    readonly originalPath: string
+}
+
+function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
+    const { t } = useTranslation()
+    const dependencies = useDependencies()
+    const [state, setState] = useState<LoadState>({ status: 'loading' })
+    const isLoading = state.status === 'loading'
+    const { language } = photo.stampSettings
+
+    useEffect(() => {
+        if (!isLoading) {
+            return
+        }
+        Promise.all([
+            readMarkup(dependencies, photo.id),
+            loadTranslator(dependencies.i18n, language),
+        ]).then(
+            ([markup, translateStamp]) => {
+                setState({
+                    status: 'loaded',
+                    shapes: markup?.shapes ?? [],
+                    translateStamp,
+                })
+            },
+            (error: unknown) => {
+                dependencies.logger.logError(error)
+                setState({ status: 'failed' })
+            },
+        )
+    }, [dependencies, isLoading, language, photo.id])
+
+    if (state.status === 'loaded') {
+        return (
+            <MarkupEditor
+                photo={photo}
+                originalPath={originalPath}
+                initialShapes={state.shapes}
+                translateStamp={state.translateStamp}
+            />
+        )
+    }
+    return (
+        <StatusScreen>
+            {isLoading ? (
+                <LoadingState />
+            ) : (
+                <EmptyState
+                    icon="alert-circle-outline"
+                    title={t('markup.loadFailed')}
+                >
+                    <ActionButton
+                        label={t('common.retry')}
+                        onPress={() => {
+                            setState({ status: 'loading' })
+                        }}
+                    />
+                </EmptyState>
+            )}
+        </StatusScreen>
+    )
+}
+
+export function MarkupScreen(): ReactNode {
+    const { t } = useTranslation()
+    const { id } = useLocalSearchParams<{ id: string }>()
+    const photo = usePhoto(id)
+    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+
+    if (photo?.originalPath && photo.deletedAt === null) {
+        return (
+            <>
+                {/* On iOS a stroke drawn from left to right would otherwise swipe the screen away. */}
+                <Stack.Screen options={{ gestureEnabled: false }} />
+                <MarkupLoader
+                    key={id}
+                    photo={photo}
+                    originalPath={photo.originalPath}
+                />
+            </>
+        )
+    }
+    return (
+        <StatusScreen>
+            {photo || isFullyLoaded ? (
+                <EmptyState
+                    icon="image-off-outline"
+                    title={t('markup.unavailableTitle')}
+                    message={t('markup.unavailableMessage')}
+                />
+            ) : (
+                <LoadingState />
+            )}
+        </StatusScreen>
+    )
+}
