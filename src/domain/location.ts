@@ -25,6 +25,12 @@ export interface LocationFix extends Coordinates {
     readonly receivedAtMs: number
 }
 
+const MAX_GOOD_ACCURACY_M = 50
+
+export function isWeakAccuracy(accuracyM: number | null): boolean {
+    return accuracyM === null || accuracyM > MAX_GOOD_ACCURACY_M
+}
+
 export const PhotoLocationSchema = v.object({
     ...CoordinatesSchema.entries,
     accuracyM: v.nullable(v.number()),
