@@ -1,9 +1,11 @@
 import * as v from 'valibot'
 import { CountSchema, TimestampSchema } from './schemaPrimitives'
+import { joinParts } from './text'
 
 const SavedNoteSchema = v.object({
     id: v.string(),
     text: v.string(),
+    /** Equals the note's index in `NoteState.notes`. */
     order: CountSchema,
     createdAt: TimestampSchema,
 })
@@ -22,4 +24,17 @@ export function getSelectedNoteText({
     selectedNoteId,
 }: NoteState): string {
     return notes.find((note) => note.id === selectedNoteId)?.text ?? ''
+}
+
+/** The draft after the user picks `noteText`. It replaces another saved note, but is appended to typed text. */
+export function applySavedNoteText(
+    draftText: string,
+    noteText: string,
+    notes: readonly Pick<SavedNote, 'text'>[],
+): string {
+    if (draftText === noteText) {
+        return ''
+    }
+    const isSavedText = notes.some((note) => note.text === draftText)
+    return isSavedText ? noteText : joinParts([draftText, noteText])
 }

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { PermissionsScreen } from '../screens/permissions/PermissionsScreen'
+
+export default function PermissionsRoute(): ReactNode {
+    return <PermissionsScreen />
+}
