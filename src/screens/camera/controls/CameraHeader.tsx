@@ -1,0 +1,46 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { HeaderAction, MenuAction } from '../../../components/HeaderAction'
+import { useSettings, useSettingsUpdater } from '../../../context/useSettings'
+import { cameraStyles } from '../cameraStyles'
+import type { Lens } from '../useLens'
+import { FlashAction } from './FlashAction'
+import { ProjectChip } from './ProjectChip'
+
+interface CameraHeaderProps {
+    readonly lens: Lens
+}
+
+export function CameraHeader({ lens }: CameraHeaderProps): ReactNode {
+    const { t } = useTranslation()
+    const { showGrid } = useSettings()
+    const updateSettings = useSettingsUpdater()
+
+    return (
+        <View style={cameraStyles.toolbar}>
+            <MenuAction />
+            <ProjectChip />
+            <FlashAction
+                hasTorch={lens.facing === 'back'}
+                isTorchOn={lens.isTorchOn}
+                onTorchChange={lens.setIsTorchOn}
+            />
+            <HeaderAction
+                icon={showGrid ? 'grid-off' : 'grid'}
+                label={t(showGrid ? 'camera.hideGrid' : 'camera.showGrid')}
+                onPress={() => {
+                    updateSettings({ showGrid: !showGrid })
+                }}
+            />
+            <HeaderAction
+                icon="cog-outline"
+                label={t('navigation.settings')}
+                onPress={() => {
+                    router.push('/settings')
+                }}
+            />
+        </View>
+    )
+}

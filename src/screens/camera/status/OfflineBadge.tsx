@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useDependencies } from '../../../context/DependenciesContext'
+import { StatusBadge } from './StatusBadge'
+
+export function OfflineBadge(): ReactNode {
+    const { t } = useTranslation()
+    const { networkStore, mapImageSource, addressLookup } = useDependencies()
+    const { isOnline } = useStore(networkStore)
+    const hasScanProvider = mapImageSource !== null || addressLookup !== null
+
+    if (isOnline) {
+        return null
+    }
+
+    return (
+        <StatusBadge
+            icon="cloud-off-outline"
+            label={t('cameraStatus.offline')}
+            message={t(
+                hasScanProvider
+                    ? 'cameraStatus.offlineScanMessage'
+                    : 'cameraStatus.offlineMessage',
+            )}
+        />
+    )
+}

@@ -1,0 +1,74 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
+import { useState, type RefObject } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo } from 'react-native'
+import { useDependencies } from '../../context/DependenciesContext'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import { useErrorReporter } from '../../context/useErrorReporter'
+import { useSettings } from '../../context/useSettings'
+import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
+import { formatByteCount } from '../../i18n/formatByteCount'
+import type { CameraHandle } from '../../services/cameraPreview'
+import {
+    capturePhoto,
+    StorageFullError,
+    type Capture,
+} from '../../workflows/capture/capturePhoto'
+import { requestDynamicNote } from '../../workflows/pendingNotes'
+
+interface Shutter {
+    readonly pressCount: number
+    /** True from a press until its original is stored. Further presses are accepted meanwhile. */
+    readonly isSaving: boolean
+    readonly takePhoto: () => void
+}
+
+export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
+    const { t } = useTranslation()
+    const dependencies = useDependencies()
+    const showSnackbar = useSnackbar()
+    const reportError = useErrorReporter()
+    const { silentShutterOn } = useSettings()
+    const [pressCount, setPressCount] = useState(0)
+    const [settledCount, setSettledCount] = useState(0)
+
+    function handleStored(capture: Capture): void {
+        setSettledCount((count) => count + 1)
+        AccessibilityInfo.announceForAccessibility(t('camera.photoSaved'))
+        requestDynamicNote(dependencies, capture).catch(reportError)
+        void capture.waitForRender().then((isRendered) => {
+            if (!isRendered) {
+                showSnackbar({ text: t('camera.renderFailed') })
+            }
+        })
+    }
+
+    function handleFailure(error: unknown): void {
+        setSettledCount((count) => count + 1)
+        if (error instanceof StorageFullError) {
+            const size = formatByteCount(MIN_CAPTURE_STORAGE_BYTES, t)
+            showSnackbar({
+                text: t('cameraStatus.storageFullMessage', { size }),
+            })
+        } else {
+            dependencies.logger.logError(error)
+            showSnackbar({ text: t('camera.captureFailed') })
+        }
+    }
+
+    function takePhoto(): void {
+        const camera = cameraRef.current
+        if (!camera) {
+            return
+        }
+        capturePhoto(dependencies, () =>
+            camera.takePicture({ isSilent: silentShutterOn }),
+        ).then(handleStored, handleFailure)
+        setPressCount((count) => count + 1)
+        impactAsync(ImpactFeedbackStyle.Medium).catch(
+            dependencies.logger.logError,
+        )
+    }
+
+    return { pressCount, isSaving: settledCount < pressCount, takePhoto }
+}
