@@ -4,8 +4,8 @@ import type { ExportRow } from './exportRow'
 /** papaparse's default pattern misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r\n]/
 
-/** The byte order mark makes Excel decode the file as UTF-8. */
-export function buildCsv(rows: readonly ExportRow[]): string {
+/** Excel needs the byte order mark to decode UTF-8. The result is bytes, because a native string may drop the mark. */
+export function buildCsv(rows: readonly ExportRow[]): Uint8Array {
     const table = unparse([...rows], { escapeFormulae: FORMULA_PATTERN })
-    return `${BYTE_ORDER_MARK}${table}\r\n`
+    return new TextEncoder().encode(`${BYTE_ORDER_MARK}${table}\r\n`)
 }

@@ -1,8 +1,7 @@
 import type { Company } from '../../domain/company'
 import { formatDate } from '../../domain/dateTime'
-import type { ExportPhoto } from '../exportPhoto'
 import { createColumn, createRow, createText, type Box } from './boxes'
-import type { ReportContext } from './pageLayout'
+import type { ReportContext, Volume } from './pageLayout'
 import { formatNumberRanges } from './plotMarkers'
 import { wrapText } from './textMetrics'
 
@@ -11,19 +10,6 @@ const COMPANY_WIDTH = 340
 const MAX_TITLE_LINE_COUNT = 3
 const STATISTIC_GAP = 10
 const STATISTIC_PADDING = 14
-
-/** One PDF file of a report. */
-export interface Volume {
-    /** Counts from 1. */
-    readonly volumeNumber: number
-    readonly volumeCount: number
-    readonly photos: readonly ExportPhoto[]
-    /** The photos of all volumes. */
-    readonly reportPhotos: readonly ExportPhoto[]
-    readonly company: Company
-    /** `YYYY-MM-DD` */
-    readonly createdDate: string
-}
 
 function listDates({ reportPhotos }: Volume): string[] {
     const dates = new Set(reportPhotos.map(({ date }) => date))

@@ -5,12 +5,13 @@ import {
     type Box,
     type TextStyle,
 } from './boxes'
-import { createCoverHeader, type Volume } from './coverHeader'
-import type { ReportContext, ReportPage } from './pageLayout'
+import { createCoverHeader } from './coverHeader'
+import type { ReportContext, ReportPage, Volume } from './pageLayout'
 import { createPositionPlot } from './positionPlot'
 import { getLineHeight, normalizeLineBreaks, wrapText } from './textMetrics'
 
 const SECTION_GAP = 20
+const TITLE_GAP = 6
 const SIGNATURE_GAP = 40
 const SIGNATURE_SPACE_HEIGHT = 36
 const PLOT_HEIGHTS = [340, 290, 250, 200]
@@ -60,29 +61,25 @@ function appendSummary(
     const width = layout.contentWidth
     const summary = normalizeLineBreaks(options.summary)
     const lines = wrapText(summary, width, SUMMARY_STYLE)
-    const titleHeight = createSection(t('pdf.summary'), width, {
-        html: '',
-        height: 0,
-    }).height
+    const lineHeight = getLineHeight(summary, SUMMARY_STYLE)
+    const title = t('pdf.summary')
+    const titleHeight = createSection(title, width, null).height + TITLE_GAP
     const countFittingLines = (height: number): number =>
-        Math.floor(
-            (height - titleHeight) / getLineHeight(summary, SUMMARY_STYLE),
-        )
+        Math.floor((height - titleHeight) / lineHeight)
 
-    let lineCount = countFittingLines(flow.getRemainingHeight())
     while (lines.length > 0) {
-        if (lineCount < Math.min(MIN_SUMMARY_LINE_COUNT, lines.length)) {
-            lineCount = countFittingLines(layout.contentHeight)
-        }
-        const pageLines = lines.splice(0, lineCount)
+        const lineCount = countFittingLines(flow.getRemainingHeight())
+        const needsNewPage =
+            lineCount < Math.min(MIN_SUMMARY_LINE_COUNT, lines.length)
+        const pageLines = lines.splice(
+            0,
+            needsNewPage ? countFittingLines(layout.contentHeight) : lineCount,
+        )
         const text = createText(pageLines.join(''), width, SUMMARY_STYLE)
         flow.appendBox({
-            html: createSection(t('pdf.summary'), width, text).html,
-            height:
-                titleHeight +
-                pageLines.length * getLineHeight(summary, SUMMARY_STYLE),
+            html: createSection(title, width, text).html,
+            height: titleHeight + pageLines.length * lineHeight,
         })
-        lineCount = 0
     }
 }
 

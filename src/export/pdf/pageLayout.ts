@@ -1,4 +1,6 @@
+import type { Company } from '../../domain/company'
 import type { PaperSize, ReportOptions } from '../../domain/report'
+import type { ExportPhoto } from '../exportPhoto'
 import type { ExportLocale } from '../photoCaption'
 
 export const PAGE_MARGIN = 40
@@ -21,6 +23,19 @@ export interface PageLayout {
 export interface ReportContext extends ExportLocale {
     readonly options: ReportOptions
     readonly layout: PageLayout
+}
+
+/** One PDF file of a report. */
+export interface Volume {
+    /** Counts from 1. */
+    readonly volumeNumber: number
+    readonly volumeCount: number
+    readonly photos: readonly ExportPhoto[]
+    /** The photos of all volumes. */
+    readonly reportPhotos: readonly ExportPhoto[]
+    readonly company: Company
+    /** `YYYY-MM-DD` */
+    readonly createdDate: string
 }
 
 /** A paginated page whose images are not loaded yet. */

@@ -37,6 +37,7 @@ const BLOCK_STYLES: readonly BlockStyle[] = [
     { size: 'quarter', fontSize: 7, fieldPadding: 1 },
     { size: 'half', fontSize: 9.5, fieldPadding: 5.5, landscapeWidth: 290 },
     { size: 'half', fontSize: 9.5, fieldPadding: 3, landscapeWidth: 290 },
+    { size: 'half', fontSize: 9.5, fieldPadding: 3 },
     { size: 'half', fontSize: 8.5, fieldPadding: 2.5 },
     { size: 'half', fontSize: 7, fieldPadding: 1 },
     { size: 'full', fontSize: 10, fieldPadding: 4 },
@@ -61,6 +62,7 @@ function createBlock(
 ): PhotoBlock {
     const { layout, options } = context
     const { photo, number, date, thumbnailByteCount } = exportPhoto
+    const imagePath = thumbnailByteCount > 0 ? getThumbnailPath(photo) : null
     const columnWidth =
         size === 'full'
             ? layout.contentWidth
@@ -70,14 +72,17 @@ function createBlock(
             ? (landscapeWidth ?? columnWidth)
             : columnWidth
     // Quarter blocks share one frame shape, so that the text of neighbors lines up.
-    const aspectRatio = size === 'quarter' ? 4 / 3 : photo.width / photo.height
+    const aspectRatio =
+        size === 'quarter' || imagePath === null
+            ? 4 / 3
+            : photo.width / photo.height
     const caption = buildPhotoCaption(exportPhoto, context, options.projectName)
 
     return {
         size,
         number,
         date,
-        imagePath: thumbnailByteCount > 0 ? getThumbnailPath(photo) : null,
+        imagePath,
         pictureWidth,
         maxPictureHeight: pictureWidth / aspectRatio,
         details: createBlockDetails(caption, {

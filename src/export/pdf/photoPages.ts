@@ -1,8 +1,7 @@
 import { formatDate } from '../../domain/dateTime'
 import { partitionItems } from '../partitionItems'
 import { createRow, createText } from './boxes'
-import type { Volume } from './coverHeader'
-import type { ReportContext, ReportPage } from './pageLayout'
+import type { ReportContext, ReportPage, Volume } from './pageLayout'
 import { buildBlockHtml, fitPhotoBlock, type PhotoBlock } from './photoBlock'
 
 const ROW_GAP = 12

@@ -1,8 +1,8 @@
+import { METERS_PER_LATITUDE_DEGREE } from '../../domain/distance'
 import type { Coordinates } from '../../domain/location'
 import type { UnitSystem } from '../../domain/stampSettings'
+import { METERS_PER_FOOT } from '../../domain/valueFormats'
 
-const METERS_PER_DEGREE = 111_195
-const METERS_PER_FOOT = 0.3048
 const METERS_PER_MILE = 1609.344
 /** Limits the zoom, so that GPS noise at one spot does not fill the plot. */
 const MIN_METERS_PER_POINT = 0.15
@@ -55,10 +55,10 @@ export function createProjection(
     const north = Math.max(...latitudes)
     const middleLatitude = (south + north) / 2
     const metersPerDegreeEast =
-        METERS_PER_DEGREE * Math.cos((middleLatitude * Math.PI) / 180)
+        METERS_PER_LATITUDE_DEGREE * Math.cos((middleLatitude * Math.PI) / 180)
     const metersPerPoint = Math.max(
         (longitudeSpan * metersPerDegreeEast) / width,
-        ((north - south) * METERS_PER_DEGREE) / height,
+        ((north - south) * METERS_PER_LATITUDE_DEGREE) / height,
         MIN_METERS_PER_POINT,
     )
 
@@ -69,7 +69,7 @@ export function createProjection(
             const degreesSouth = middleLatitude - position.lat
             return {
                 x: (degreesEast * metersPerDegreeEast) / metersPerPoint,
-                y: (degreesSouth * METERS_PER_DEGREE) / metersPerPoint,
+                y: (degreesSouth * METERS_PER_LATITUDE_DEGREE) / metersPerPoint,
             }
         },
     }

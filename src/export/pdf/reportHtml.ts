@@ -1,9 +1,8 @@
 import { getTextDirection } from '../../domain/languages'
 import { joinParts } from '../../domain/text'
 import { escapeText } from '../escapeText'
-import type { Volume } from './coverHeader'
 import { paginateCover } from './coverPages'
-import type { ReportContext, ReportPage } from './pageLayout'
+import type { ReportContext, ReportPage, Volume } from './pageLayout'
 import { paginatePhotos } from './photoPages'
 import { buildStylesheet } from './stylesheet'
 

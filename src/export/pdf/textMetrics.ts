@@ -2,23 +2,35 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 
 /**
  * Advance widths in em; the first matching pattern applies. Android prints with JavaScript disabled, so text
- * cannot be measured. Each value is at or above its class's average in Noto Sans, the widest system font.
+ * cannot be measured. Each value is about the maximum of its class in Noto Sans, which is wider than Roboto.
  */
 const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
+    // Malayalam vowel signs that have a width although they are nonspacing marks.
+    [/[\u0D41-\u0D44]/, 0.35],
     [/[\p{Mn}\p{Cf}\n]/u, 0],
-    [/[ !'(),.:;Iijl|·-]/, 0.32],
-    [/[frt°/]/, 0.42],
-    [/[MWmw@%ЖМЫжмшщыю]/, 0.95],
+    [/[ !'(),.:;ijl·-]/, 0.32],
+    [/[Ifrt°/]/, 0.42],
+    [/[MWmw@%©®ÆæŒœЖМФЫжмфшщыю]/, 0.95],
     [/[ШЩЮ]/, 1.05],
-    [/[A-ZÀ-ÞА-Я&]/, 0.76],
+    [/[\p{Lu}&]/u, 0.8],
     [/[\d+±aceksvxyz–]/, 0.58],
     // The rest of Latin, Greek and Cyrillic.
     [/[!-\u052F]/, 0.64],
-    [/[سشصض]/, 1.1],
-    [/[\u0600-\u06FF]/, 0.62],
-    [/[\p{Script=Devanagari}\p{Script=Gujarati}]/u, 0.72],
-    [/[\p{Script=Telugu}\p{Script=Kannada}]/u, 0.9],
-    [/[\p{Script=Tamil}\p{Script=Malayalam}]/u, 1.1],
+    [/[سشصض]/, 1.22],
+    [/[بتثطظف]/, 1],
+    [/[ئقكلنىي]/, 0.76],
+    [/[\u0600-\u06FF]/, 0.6],
+    // Spacing vowel signs of Devanagari and Gujarati.
+    [/[\u093E-\u094C\u0ABE-\u0ACC]/, 0.32],
+    [/[आऋऑओऔॐઆઋઑઓઔૐ]/, 1.06],
+    [/[\p{Script=Devanagari}\p{Script=Gujarati}]/u, 0.8],
+    [/[ఊఋఘఝమయహಉಊಋಝಮಯ]/, 1.45],
+    [/[\p{Script=Telugu}\p{Script=Kannada}]/u, 0.95],
+    // Two-part vowel signs of Tamil and Malayalam.
+    [/[\u0BCA-\u0BCC\u0D48-\u0D4C]/, 2],
+    [/[ஔഐ]/, 2.1],
+    [/[ஆஊணஷஸஹഅആഈഊഔഘഛഝഞഢണബൺ]/, 1.75],
+    [/[\p{Script=Tamil}\p{Script=Malayalam}]/u, 1.2],
     [/[\u3000-\u9FFF\uFF00-\uFFEF]/, 1.05],
     // Multi-em dashes, Arabic phrase ligatures and cuneiform.
     [/[\u2E3A\u2E3B\uFDF0-\uFDFD\u{12000}-\u{1254F}]/u, 8],

@@ -34,12 +34,10 @@ async function writeTable(
     { fileSystem }: Dependencies,
     { name, photos, outputDirectory }: ExportJob,
     extension: string,
-    serializeRows: (rows: readonly ExportRow[]) => string,
+    serializeRows: (rows: readonly ExportRow[]) => string | Uint8Array,
 ): Promise<ExportResult> {
     const path = `${outputDirectory}/${formatExportFileName(name, extension)}`
-    const text = serializeRows(photos.map(buildExportRow))
-    // Passing bytes keeps a byte order mark, which a conversion to a native string may drop.
-    await fileSystem.writeFile(path, new TextEncoder().encode(text))
+    await fileSystem.writeFile(path, serializeRows(photos.map(buildExportRow)))
     return { paths: [path], missingPhotos: [], changedPhotos: [] }
 }
 

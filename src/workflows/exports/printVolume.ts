@@ -1,9 +1,9 @@
 import { partitionItems } from '../../export/partitionItems'
-import type { Volume } from '../../export/pdf/coverHeader'
 import type {
     ImageUris,
     ReportContext,
     ReportPage,
+    Volume,
 } from '../../export/pdf/pageLayout'
 import { buildReportHtml, paginateVolume } from '../../export/pdf/reportHtml'
 import type { FileSystem } from '../../services/fileSystem'

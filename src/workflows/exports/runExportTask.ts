@@ -1,68 +1,39 @@
 import { randomUUID } from 'expo-crypto'
-import { hasStampedFile, needsRender, type Photo } from '../../domain/photo'
-import { groupReportPhotos } from '../../domain/reportGroups'
-import {
-    getStampedPath,
-    getThumbnailPath,
-    TEMPORARY_DIRECTORY,
-} from '../../domain/storagePaths'
-import type { ExportPhoto, StampedFileStatus } from '../../export/exportPhoto'
+import type { Photo } from '../../domain/photo'
+import { TEMPORARY_DIRECTORY } from '../../domain/storagePaths'
+import type { ExportPhoto } from '../../export/exportPhoto'
 import type { Dependencies } from '../dependencies'
+import { listExportPhotos } from './listExportPhotos'
 
 /** Has one subdirectory per export, because another app may still be reading an earlier one. */
 export const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`
 
-/** File size queries are synchronous, so a large selection yields to the event loop after each batch. */
-const INSPECTION_BATCH_SIZE = 250
+const CAPTURE_POLL_INTERVAL_MS = 100
+/** Exceeds the timeout of a capture's provider requests. */
+const CAPTURE_WAIT_TIMEOUT_MS = 6000
 
-function getFileStatus(photo: Photo, fileByteCount: number): StampedFileStatus {
-    if (!hasStampedFile(photo)) {
-        return 'not_rendered'
-    }
-    if (fileByteCount === 0) {
-        return 'missing'
-    }
-    return needsRender(photo) ? 'outdated' : 'present'
-}
-
-async function listExportPhotos(
-    { fileSystem, photoStore }: Dependencies,
+/** A photo that was just taken enters the photo queue only after its provider requests have settled. */
+async function waitForActiveCaptures(
+    { activeCaptures }: Dependencies,
     photos: readonly Photo[],
     signal: AbortSignal,
-): Promise<ExportPhoto[]> {
-    const currentPhotos = photos.map(
-        (photo) => photoStore.getPhoto(photo.id) ?? photo,
-    )
-    const exportPhotos: ExportPhoto[] = []
-    for (const group of groupReportPhotos(currentPhotos)) {
-        for (const photo of group.photos) {
-            const fileByteCount = hasStampedFile(photo)
-                ? fileSystem.getFileSize(getStampedPath(photo))
-                : 0
-            exportPhotos.push({
-                photo,
-                number: exportPhotos.length + 1,
-                date: group.date,
-                fileStatus: getFileStatus(photo, fileByteCount),
-                fileByteCount,
-                thumbnailByteCount: fileSystem.getFileSize(
-                    getThumbnailPath(photo),
-                ),
-            })
-            if (exportPhotos.length % INSPECTION_BATCH_SIZE === 0) {
-                await new Promise((resolve) => setTimeout(resolve))
-                signal.throwIfAborted()
-            }
-        }
+): Promise<void> {
+    const isActive = ({ id }: Photo): boolean => activeCaptures.has(id)
+    const activePhotos = photos.filter(isActive)
+    const deadlineMs = Date.now() + CAPTURE_WAIT_TIMEOUT_MS
+    while (activePhotos.some(isActive) && Date.now() < deadlineMs) {
+        await new Promise((resolve) =>
+            setTimeout(resolve, CAPTURE_POLL_INTERVAL_MS),
+        )
+        signal.throwIfAborted()
     }
-    return exportPhotos
 }
 
 /**
  * Runs `writeFiles` on the photo queue: queued renders finish first, and no photo file changes meanwhile.
  * An abort rejects at once. `outputDirectory` is new, and is deleted if `writeFiles` fails.
  */
-export function runExportTask<Result>(
+export async function runExportTask<Result>(
     dependencies: Dependencies,
     photos: readonly Photo[],
     signal: AbortSignal,
@@ -72,6 +43,7 @@ export function runExportTask<Result>(
     ) => Promise<Result>,
 ): Promise<Result> {
     const outputDirectory = `${EXPORTS_DIRECTORY}/${randomUUID()}`
+    await waitForActiveCaptures(dependencies, photos, signal)
 
     return dependencies.photoQueue.add(
         async () => {

@@ -37,9 +37,8 @@ async function writeZipEntries(
         onPhotoWritten(exportPhoto)
     }
 
-    const index = buildCsv(rows)
     const indexPath = `${job.outputDirectory}/${INDEX_FILE_NAME}`
-    await fileSystem.writeFile(indexPath, index)
+    await fileSystem.writeFile(indexPath, buildCsv(rows))
     checksumLines.push(
         `${await fileSystem.hashFile(indexPath)}  ${INDEX_FILE_NAME}\n`,
     )

@@ -1,6 +1,8 @@
 import { getCurrentSha256 } from '../../domain/integrity'
 import { getStampedPath } from '../../domain/storagePaths'
 import type { Dependencies } from '../dependencies'
+import { isStampedFileIntact } from '../storage/photoFiles'
+import { INTERACTIVE_TASK } from '../storage/queuePriority'
 
 /** `unrecorded`: the photo has no hash to compare with. */
 export type FileCheckStatus = 'unchanged' | 'changed' | 'missing' | 'unrecorded'
@@ -13,20 +15,15 @@ export function checkPhotoFile(
     { fileSystem, photoQueue, photoStore }: Dependencies,
     photoId: string,
 ): Promise<FileCheckStatus> {
-    return photoQueue.add(
-        async (): Promise<FileCheckStatus> => {
-            const photo = photoStore.getPhoto(photoId)
-            const expectedSha256 = photo && getCurrentSha256(photo)
-            if (!photo || !expectedSha256) {
-                return 'unrecorded'
-            }
-            const path = getStampedPath(photo)
-            if (!fileSystem.hasFile(path)) {
-                return 'missing'
-            }
-            const actualSha256 = await fileSystem.hashFile(path)
-            return actualSha256 === expectedSha256 ? 'unchanged' : 'changed'
-        },
-        { priority: 1 },
-    )
+    return photoQueue.add(async (): Promise<FileCheckStatus> => {
+        const photo = photoStore.getPhoto(photoId)
+        if (!photo || getCurrentSha256(photo) === null) {
+            return 'unrecorded'
+        }
+        if (!fileSystem.hasFile(getStampedPath(photo))) {
+            return 'missing'
+        }
+        const isIntact = await isStampedFileIntact(fileSystem, photo)
+        return isIntact ? 'unchanged' : 'changed'
+    }, INTERACTIVE_TASK)
 }
