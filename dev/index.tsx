@@ -1,0 +1,9 @@
+import '@expo/metro-runtime'
+import { registerRootComponent } from 'expo'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import { Platform } from 'react-native'
+import { BrowserRoot } from './browser/BrowserRoot'
+import { PhoneRoot } from './PhoneRoot'
+
+void preventAutoHideAsync()
+registerRootComponent(Platform.OS === 'web' ? BrowserRoot : PhoneRoot)

@@ -1,0 +1,5 @@
+import type { DevControls } from '../simulator/devControls'
+
+export interface SectionProps {
+    readonly controls: DevControls
+}
