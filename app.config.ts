@@ -11,9 +11,10 @@ const APPLICATION_ID = 'app.trigpoint.camera'
 const BUILD_NUMBER = 1
 const BRAND_COLOR = '#006A63'
 
-/** The project template and library manifests declare these, and the app uses none of them. */
+/** Permissions that the project template or a library can add and that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
     'android.permission.ACCESS_BACKGROUND_LOCATION',
+    'android.permission.ACCESS_WIFI_STATE',
     'android.permission.ACTIVITY_RECOGNITION',
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.READ_MEDIA_AUDIO',
@@ -22,6 +23,25 @@ const BLOCKED_ANDROID_PERMISSIONS = [
     'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
     'android.permission.RECORD_AUDIO',
     'android.permission.SYSTEM_ALERT_WINDOW',
+    // Maven dependencies of expo-notifications: remote push, install referrer and launcher badges.
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ]
 
 type ResolvePath = (repositoryPath: string) => string

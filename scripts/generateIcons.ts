@@ -1,7 +1,7 @@
-/** Writes the app icons to assets/. Requires `chromium` on PATH. */
+/** Rasterizes the app icons in Chromium and writes them to assets/. */
 import { chromium } from '@playwright/test'
-import { existsSync } from 'node:fs'
 import path from 'node:path'
+import { CHROMIUM_LAUNCH_OPTIONS } from '../test/browser/chromium'
 
 const TEAL = '#006A63'
 const MINT = '#9DF2E8'
@@ -84,14 +84,8 @@ function buildIconSvg({
     </svg>`
 }
 
-function findChromium(): string | undefined {
-    return process.env.PATH?.split(path.delimiter)
-        .map((directory) => path.join(directory, 'chromium'))
-        .find((candidate) => existsSync(candidate))
-}
-
 async function generateIcons(): Promise<void> {
-    const browser = await chromium.launch({ executablePath: findChromium() })
+    const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS)
     const page = await browser.newPage()
     for (const icon of ICONS) {
         await page.setViewportSize({ width: icon.sizePx, height: icon.sizePx })

@@ -26,7 +26,8 @@ function buildImageUrl(
         `https://api.mapbox.com/styles/v1/mapbox/${STYLE_IDS[mapStyle]}/static`,
         `pin-s+e53935(${center})`,
         `${center},${ZOOM_LEVEL}`,
-        `${width}x${height}@2x?access_token=${encodeURIComponent(accessToken)}`,
+        // The image keeps the Mapbox logo. The stamp draws the attribution text at a readable size.
+        `${width}x${height}@2x?attribution=false&access_token=${encodeURIComponent(accessToken)}`,
     ].join('/')
 }
 
