@@ -25,7 +25,7 @@ const INTER = {
     sizeFactor: 1,
     lineHeightRatio: 1.36,
 }
-const JETBRAINS_MONO = { ...INTER, sizeFactor: 0.97, lineHeightRatio: 1.4 }
+const JETBRAINS_MONO = { ...INTER, sizeFactor: 0.92, lineHeightRatio: 1.42 }
 const BARLOW = {
     coveragePattern: LATIN_PATTERN,
     sizeFactor: 1.2,
@@ -105,12 +105,12 @@ interface VariantStyle {
 const VARIANT_STYLES: Record<TextVariant, VariantStyle> = {
     caption: { size: 2.6, role: 'regular' },
     body: { size: 2.85, role: 'regular' },
-    strong: { size: 3, role: 'strong' },
+    strong: { size: 2.9, role: 'strong' },
     title: { size: 3.6, role: 'heading' },
     headline: { size: 4.4, role: 'heading' },
     clock: { size: 11.5, role: 'clock' },
-    code: { size: 2.95, role: 'regular', typeface: 'mono' },
-    codeTitle: { size: 3.4, role: 'strong', typeface: 'mono' },
+    code: { size: 3.05, role: 'regular', typeface: 'mono' },
+    codeTitle: { size: 3.55, role: 'strong', typeface: 'mono' },
 }
 
 export interface TypographyOptions {

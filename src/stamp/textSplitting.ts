@@ -20,7 +20,7 @@ export function isShortText(text: string): boolean {
 }
 
 /** Drops blank lines. A note can have 100 lines, so more than three are joined with slashes. */
-export function limitLineBreaks(note: string): string {
+function limitLineBreaks(note: string): string {
     const lines = note
         .split(/[\n\v\f\r\u0085\u2028\u2029]/)
         .map((line) => line.replace(/\s+/g, ' ').trim())

@@ -13,6 +13,8 @@ interface MovablePanelProps {
     readonly isStretched?: boolean
     /** Slots that the layout shows outside this panel. */
     readonly externalSlots?: readonly SlotName[]
+    /** The height at the top of the panel that needs no scrim, in stamp units. */
+    readonly scrimTopInset?: number
     readonly children: ReactNode
 }
 
@@ -24,6 +26,7 @@ export function MovablePanel({
     maxWidth,
     isStretched,
     externalSlots = [],
+    scrimTopInset = 0,
     children,
 }: MovablePanelProps): ReactNode {
     const stamp = useStamp()
@@ -43,7 +46,9 @@ export function MovablePanel({
         <View style={styles.area}>
             <Spacer fraction={y} />
             <View style={[styles.row, { padding: margin }]}>
-                {stamp.surfaceType === 'scrim' && <Scrim />}
+                {stamp.surfaceType === 'scrim' && (
+                    <Scrim topInset={scrimTopInset * unit} />
+                )}
                 <View style={{ flexGrow: startFraction }} />
                 <View
                     testID="stamp-panel"

@@ -15,9 +15,13 @@ function multiplyOpacity(color: string, factor: number): string {
     return color.slice(0, 7) + alpha.toString(16).padStart(2, '0')
 }
 
+interface ScrimProps {
+    readonly topInset: number
+}
+
 /** Darkens the photo behind its parent and fades out above and below it. */
-export function Scrim(): ReactNode {
-    const { palette, photoUnit } = useStamp()
+export function Scrim({ topInset }: ScrimProps): ReactNode {
+    const { margin, palette, photoUnit } = useStamp()
     const height = FADE_HEIGHT * photoUnit
     // An eased curve has no visible edge, unlike a linear one.
     const colors = [
@@ -31,7 +35,10 @@ export function Scrim(): ReactNode {
 
     return (
         <View
-            style={[StyleSheet.absoluteFill, { top: -height, bottom: -height }]}
+            style={[
+                StyleSheet.absoluteFill,
+                { top: 2 * margin + topInset - height, bottom: -height },
+            ]}
         >
             <LinearGradient colors={colors} style={{ height }} />
             <View style={[styles.fill, { backgroundColor: palette.surface }]} />

@@ -53,6 +53,7 @@ interface SurfaceProps {
     /** Drawn above the padded content, from edge to edge. */
     readonly header?: ReactNode
     readonly style?: StyleProp<ViewStyle>
+    readonly testID?: string
     readonly children: ReactNode
 }
 
@@ -64,6 +65,7 @@ export function Surface({
     isFullBleed,
     header,
     style,
+    testID,
     children,
 }: SurfaceProps): ReactNode {
     const stamp = useStamp()
@@ -87,6 +89,7 @@ export function Surface({
 
     return (
         <View
+            testID={testID}
             style={[
                 styles.surface,
                 { backgroundColor: palette.surface },
@@ -116,7 +119,13 @@ export function PanelSurface({ children }: PanelSurfaceProps): ReactNode {
         return <Surface ornamentEdge="top">{children}</Surface>
     }
     return (
-        <View style={{ rowGap: 0.4 * stamp.unit }}>
+        <View
+            style={
+                stamp.surfaceType === 'highlight' && {
+                    alignItems: stamp.alignment,
+                }
+            }
+        >
             {children}
             <PatternBand name={stamp.ornament} />
         </View>

@@ -24,12 +24,14 @@ function Corner({ alignment, children }: CornerProps): ReactNode {
     }
     return (
         <View
-            testID={`stamp-${position}`}
             style={[styles.corner, { paddingTop: margin, rowGap: 1.2 * unit }]}
         >
             {hasWeather && (
                 <TextColumn alignment={alignment}>
-                    <Surface padding="compact">
+                    <Surface
+                        testID={`stamp-weather-${position}`}
+                        padding="compact"
+                    >
                         <WeatherValues />
                     </Surface>
                 </TextColumn>

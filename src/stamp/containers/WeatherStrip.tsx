@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { TextColumn } from '../primitives/flexContainers'
 import { WeatherValues } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
@@ -15,12 +14,14 @@ export function WeatherStrip(): ReactNode {
         return null
     }
     return (
-        <View testID="stamp-bottom_strip">
-            <Surface isFullBleed padding="compact">
-                <TextColumn alignment="center">
-                    <WeatherValues />
-                </TextColumn>
-            </Surface>
-        </View>
+        <Surface
+            testID="stamp-weather-bottom_strip"
+            isFullBleed
+            padding="compact"
+        >
+            <TextColumn alignment="center">
+                <WeatherValues />
+            </TextColumn>
+        </Surface>
     )
 }

@@ -9,8 +9,7 @@ import { Row, TextColumn } from '../primitives/flexContainers'
 import { hasAnySlot, hasSlot } from '../slotPresence'
 import { AddressSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
-import { LogoSlot } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { ImageColumn } from '../slots/ImageColumn'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -19,7 +18,7 @@ import { useStamp } from '../StampContext'
 
 // Widths are in stamp units.
 const MIN_TWO_COLUMN_WIDTH = 98
-const IMAGE_WIDTH = 17
+const MAP_SIZE = 19
 
 /** Caption Band: an opaque band along the bottom edge, with the measurements in their own column. */
 export function BandLayout(): ReactNode {
@@ -32,14 +31,12 @@ export function BandLayout(): ReactNode {
         'inlineWeather',
     )
     const hasMeasurements = hasSlot(stamp, 'position', 'altitude', 'bearing')
-    const imageCount =
-        Number(hasSlot(stamp, 'map')) + Number(hasSlot(stamp, 'logo'))
+    const imageWidth = hasSlot(stamp, 'map', 'logo') ? MAP_SIZE : 0
     const hasTwoColumns =
         hasCaption &&
         hasMeasurements &&
         !stamp.fit.isWidened &&
-        stamp.width / stamp.unit >=
-            MIN_TWO_COLUMN_WIDTH + imageCount * IMAGE_WIDTH
+        stamp.width / stamp.unit >= MIN_TWO_COLUMN_WIDTH + imageWidth
     const measurements = (
         <>
             <PositionSlot />
@@ -76,8 +73,10 @@ export function BandLayout(): ReactNode {
                                     </View>
                                 </>
                             )}
-                            <LogoSlot />
-                            <MapSlot size={IMAGE_WIDTH} />
+                            <ImageColumn
+                                alignment="center"
+                                mapSize={MAP_SIZE}
+                            />
                         </Row>
                     </Surface>
                     <PanelOutline />

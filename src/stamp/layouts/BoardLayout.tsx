@@ -95,7 +95,7 @@ export function BoardLayout(): ReactNode {
                                 </Row>
                             ))}
                         </View>
-                        <MapSlot size={22} />
+                        <MapSlot size={19} />
                     </Row>
                 </Surface>
             </MovablePanel>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { MovablePanel } from '../containers/MovablePanel'
-import { PanelSurface } from '../containers/Surface'
+import { hasFilledPanels, PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { Row, TextColumn, WrappingRow } from '../primitives/flexContainers'
-import { hasSlot } from '../slotPresence'
+import { hasSlot, hasSlotExcept } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoSlot } from '../slots/LogoSlot'
@@ -15,8 +15,10 @@ import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 
-/** Elegant Circle: centered text under a round map. */
-export function CircleLayout(): ReactNode {
+/** How far the images reach into a filled panel, in stamp units. */
+const IMAGE_OVERLAP = 7
+
+function CircleText(): ReactNode {
     const stamp = useStamp()
     const { palette, unit } = stamp
     const hasAddress = hasSlot(stamp, 'address')
@@ -28,41 +30,69 @@ export function CircleLayout(): ReactNode {
     }
 
     return (
+        <TextColumn alignment="center">
+            {hasAddress ? (
+                <AddressHeadingSlot variant="headline" />
+            ) : (
+                <DateTimeSlot variant="title" />
+            )}
+            {hasSlot(stamp, 'address', 'dateTime') && (
+                <View style={ruleStyle} />
+            )}
+            <WrappingRow>
+                <PositionSlot />
+                <AltitudeSlot />
+            </WrappingRow>
+            <WrappingRow>
+                {hasAddress && <DateTimeSlot />}
+                <BearingSlot />
+            </WrappingRow>
+            <InlineWeatherSlot />
+            <NotesSlot colorRole="accent" />
+            <RoundMapAttribution />
+        </TextColumn>
+    )
+}
+
+/** Elegant Circle: centered text under a round map. */
+export function CircleLayout(): ReactNode {
+    const stamp = useStamp()
+    const { fit, unit } = stamp
+    const mapSize = fit.isMapCompact ? 12 : 20
+    const hasText = hasSlotExcept(stamp, 'map', 'logo')
+    const isOverlapping =
+        hasText && hasFilledPanels(stamp) && hasSlot(stamp, 'map', 'logo')
+    const overlap = isOverlapping ? IMAGE_OVERLAP * unit : 0
+
+    return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={88}>
-                <PanelSurface>
-                    <TextColumn alignment="center">
-                        {hasSlot(stamp, 'map', 'logo') && (
-                            <View style={{ paddingVertical: 0.6 * unit }}>
-                                <Row>
-                                    <RoundMapSlot />
-                                    <LogoSlot />
-                                </Row>
-                            </View>
-                        )}
-                        {hasAddress ? (
-                            <AddressHeadingSlot variant="headline" />
-                        ) : (
-                            <DateTimeSlot variant="title" />
-                        )}
-                        {hasSlot(stamp, 'address', 'dateTime') && (
-                            <View style={ruleStyle} />
-                        )}
-                        <WrappingRow>
-                            <PositionSlot />
-                            <AltitudeSlot />
-                        </WrappingRow>
-                        <WrappingRow>
-                            {hasAddress && <DateTimeSlot />}
-                            <BearingSlot />
-                        </WrappingRow>
-                        <InlineWeatherSlot />
-                        <NotesSlot colorRole="accent" />
-                        <RoundMapAttribution />
-                    </TextColumn>
-                </PanelSurface>
+            <MovablePanel
+                maxWidth={88}
+                scrimTopInset={hasSlot(stamp, 'map') ? mapSize : 0}
+            >
+                <View
+                    style={[
+                        styles.images,
+                        { paddingBottom: unit, marginBottom: -overlap },
+                    ]}
+                >
+                    <Row>
+                        <RoundMapSlot size={mapSize} />
+                        <LogoSlot />
+                    </Row>
+                </View>
+                {hasText && (
+                    <PanelSurface>
+                        <View style={{ height: 0.6 * overlap }} />
+                        <CircleText />
+                    </PanelSurface>
+                )}
             </MovablePanel>
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    images: { alignItems: 'center', zIndex: 1 },
+})

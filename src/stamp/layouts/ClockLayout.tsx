@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { MovablePanel } from '../containers/MovablePanel'
 import {
     createSolidPalette,
@@ -11,8 +11,7 @@ import { Row, TextColumn } from '../primitives/flexContainers'
 import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { ClockSlot } from '../slots/dateTimeSlots'
-import { LogoSlot } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { ImageColumn } from '../slots/ImageColumn'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -27,7 +26,11 @@ export function ClockLayout(): ReactNode {
     return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={95} isStretched={hasSlot(stamp, 'map')}>
+            <MovablePanel
+                scrimTopInset={stamp.content.time ? 3 : 0}
+                maxWidth={95}
+                isStretched={hasSlot(stamp, 'map')}
+            >
                 <PanelSurface>
                     <Row verticalAlignment="flex-end">
                         <TextColumn>
@@ -46,14 +49,7 @@ export function ClockLayout(): ReactNode {
                                 </Surface>
                             )}
                         </TextColumn>
-                        {hasSlot(stamp, 'map', 'logo') && (
-                            <View
-                                style={[styles.images, { rowGap: 1.4 * unit }]}
-                            >
-                                <LogoSlot />
-                                <MapSlot />
-                            </View>
-                        )}
+                        <ImageColumn />
                     </Row>
                 </PanelSurface>
             </MovablePanel>
@@ -63,5 +59,4 @@ export function ClockLayout(): ReactNode {
 
 const styles = StyleSheet.create({
     notes: { alignSelf: 'flex-start' },
-    images: { alignItems: 'flex-end' },
 })

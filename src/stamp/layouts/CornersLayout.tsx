@@ -6,8 +6,7 @@ import { TopCorners } from '../containers/TopCorners'
 import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { StackedDateTimeSlot } from '../slots/dateTimeSlots'
-import { LogoSlot } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { ImageColumn } from '../slots/ImageColumn'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -44,10 +43,7 @@ export function CornersLayout(): ReactNode {
                         </Surface>
                     )}
                 </View>
-                <View style={[styles.images, { gap }]}>
-                    <LogoSlot />
-                    <MapSlot />
-                </View>
+                <ImageColumn />
             </View>
         </>
     )
@@ -56,5 +52,4 @@ export function CornersLayout(): ReactNode {
 const styles = StyleSheet.create({
     bottomRow: { flexDirection: 'row', alignItems: 'flex-end' },
     description: { flex: 1, alignItems: 'flex-start' },
-    images: { alignItems: 'flex-end' },
 })

@@ -13,7 +13,10 @@ import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
-import { useStamp } from '../StampContext'
+import { StampContext, useStamp } from '../StampContext'
+
+/** Clears the reticle's corner brackets. In percent of the photo's short side. */
+const MARGIN = 4
 
 /** Sci-Fi HUD: a reticle, a clock in the top corner and a data panel. */
 export function HudLayout(): ReactNode {
@@ -29,7 +32,7 @@ export function HudLayout(): ReactNode {
     )
 
     return (
-        <>
+        <StampContext value={{ ...stamp, margin: MARGIN * stamp.photoUnit }}>
             {hasAnySlot(stamp) && <Reticle />}
             <TopCorners start={clock} />
             <MovablePanel
@@ -52,6 +55,6 @@ export function HudLayout(): ReactNode {
                     </Row>
                 </PanelSurface>
             </MovablePanel>
-        </>
+        </StampContext>
     )
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { MovablePanel } from '../containers/MovablePanel'
 import { PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
@@ -7,8 +6,7 @@ import { Row, TextColumn } from '../primitives/flexContainers'
 import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
-import { LogoSlot } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { ImageColumn } from '../slots/ImageColumn'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -24,25 +22,21 @@ export function PlainLayout(): ReactNode {
     return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={78}>
-                <PanelSurface>
+            <MovablePanel maxWidth={95} isStretched={hasSlot(stamp, 'map')}>
+                <Row verticalAlignment="flex-end">
+                    {isAtEnd && <ImageColumn alignment="flex-start" />}
                     <TextColumn alignment={isAtEnd ? 'flex-end' : 'flex-start'}>
-                        {hasSlot(stamp, 'map', 'logo') && (
-                            <View style={{ paddingBottom: stamp.unit }}>
-                                <Row gap={1.2} verticalAlignment="flex-end">
-                                    <LogoSlot />
-                                    <MapSlot size={16} />
-                                </Row>
-                            </View>
-                        )}
-                        <DateTimeSlot variant="strong" />
-                        <PositionSlot isHeading />
-                        <AltitudeAndBearingRow variant="strong" />
-                        <AddressHeadingSlot variant="strong" />
-                        <InlineWeatherSlot variant="strong" />
-                        <NotesSlot colorRole="accent" />
+                        <PanelSurface>
+                            <DateTimeSlot variant="strong" />
+                            <PositionSlot isHeading />
+                            <AltitudeAndBearingRow variant="strong" />
+                            <AddressHeadingSlot variant="strong" />
+                            <InlineWeatherSlot variant="strong" />
+                            <NotesSlot colorRole="accent" />
+                        </PanelSurface>
                     </TextColumn>
-                </PanelSurface>
+                    {!isAtEnd && <ImageColumn />}
+                </Row>
             </MovablePanel>
         </>
     )

@@ -46,7 +46,7 @@ export function StripLayout(): ReactNode {
                 <View>
                     <Surface isFullBleed ornamentEdge="top">
                         <Row>
-                            <MapSlot size={16} />
+                            <MapSlot size={18} />
                             {hasDescription && (
                                 <View style={styles.description}>
                                     <NotesSlot />

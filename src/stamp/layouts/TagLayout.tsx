@@ -44,7 +44,7 @@ export function TagLayout(): ReactNode {
                             <AltitudeAndBearingRow />
                             <InlineWeatherSlot />
                         </TextColumn>
-                        <MapSlot size={16} />
+                        <MapSlot size={18} />
                     </Row>
                 </PanelSurface>
             </MovablePanel>

@@ -41,7 +41,13 @@ function LineDrawing({ path, size }: LineDrawingProps): ReactNode {
 /** Corner brackets and a crosshair. Each is its own small `Svg`, because each `Svg` allocates a bitmap of its size. */
 export function Reticle(): ReactNode {
     return (
-        <View style={[StyleSheet.absoluteFill, styles.frame]}>
+        <View
+            style={[
+                StyleSheet.absoluteFill,
+                styles.frame,
+                { direction: 'ltr' },
+            ]}
+        >
             <View style={styles.brackets}>
                 <LineDrawing size={9} path="M1.4 9V1.4H9" />
                 <LineDrawing size={9} path="M7.6 9V1.4H0" />
@@ -59,7 +65,6 @@ const styles = StyleSheet.create({
     frame: {
         alignItems: 'center',
         justifyContent: 'space-between',
-        direction: 'ltr',
     },
     brackets: {
         flexDirection: 'row',

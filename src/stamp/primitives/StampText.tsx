@@ -72,5 +72,10 @@ export function StampText({
 }
 
 const styles = StyleSheet.create({
-    text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['lining-nums'] },
+    // Contextual alternates would redraw typed characters, such as `->` as an arrow.
+    text: {
+        flexShrink: 1,
+        maxWidth: '100%',
+        fontVariant: ['lining-nums', 'no-contextual'],
+    },
 })

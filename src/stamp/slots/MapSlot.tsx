@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { getMapAttribution } from '../../domain/mapImage'
+import { clampNumber } from '../../domain/number'
 import type { FontFamily } from '../../theme/fonts'
 import { Row } from '../primitives/flexContainers'
 import { MapboxLogo } from '../primitives/MapboxLogo'
@@ -10,7 +11,11 @@ import { useStamp } from '../StampContext'
 // Sizes are in stamp units.
 const DEFAULT_MAP_SIZE = 23
 const COMPACT_MAP_SIZE = 15
-const ATTRIBUTION_FONT_SIZE = 1.45
+const MIN_ATTRIBUTION_SIZE = 1.2
+const MAX_ATTRIBUTION_SIZE = 1.6
+
+/** The map width, in ems, at which the attribution fits on one line. */
+const ATTRIBUTION_WIDTH_EM = 15
 
 const ATTRIBUTION_FONT_FAMILY: FontFamily = 'Inter_500Medium'
 const LIGHT_CAPTION_COLORS = { background: '#FFFFFF', text: '#333333' }
@@ -18,11 +23,13 @@ const DARK_CAPTION_COLORS = { background: '#11161A', text: '#E0E0E0' }
 
 interface AttributionProps {
     readonly color: string
+    /** In stamp units. */
+    readonly size: number
 }
 
-function Attribution({ color }: AttributionProps): ReactNode {
+function Attribution({ color, size }: AttributionProps): ReactNode {
     const { palette, unit } = useStamp()
-    const fontSize = ATTRIBUTION_FONT_SIZE * unit
+    const fontSize = size * unit
 
     return (
         <Text
@@ -74,7 +81,8 @@ export function MapSlot({ size = DEFAULT_MAP_SIZE }: MapSlotProps): ReactNode {
     if (content.mapImagePath === null) {
         return null
     }
-    const width = (fit.isMapCompact ? COMPACT_MAP_SIZE : size) * unit
+    const fittedSize = fit.isMapCompact ? COMPACT_MAP_SIZE : size
+    const width = fittedSize * unit
     const padding = 0.3 * unit
     const isRounded = surfaceType === 'rounded' || surfaceType === 'scrim'
     const isDark =
@@ -95,15 +103,22 @@ export function MapSlot({ size = DEFAULT_MAP_SIZE }: MapSlotProps): ReactNode {
                 size={width - 2 * padding}
                 borderRadius={isRounded ? unit : 0}
             />
-            <Attribution color={colors.text} />
+            <Attribution
+                color={colors.text}
+                size={clampNumber(
+                    fittedSize / ATTRIBUTION_WIDTH_EM,
+                    MIN_ATTRIBUTION_SIZE,
+                    MAX_ATTRIBUTION_SIZE,
+                )}
+            />
         </View>
     )
 }
 
 /** The circle crops the Mapbox logo, so a layout with this slot must also render `RoundMapAttribution`. */
-export function RoundMapSlot(): ReactNode {
-    const { content, fit, palette, unit } = useStamp()
-    const size = (fit.isMapCompact ? 12 : 20) * unit
+export function RoundMapSlot({ size }: Required<MapSlotProps>): ReactNode {
+    const { content, palette, unit } = useStamp()
+    const radius = (size * unit) / 2
     const padding = 0.45 * unit
 
     if (content.mapImagePath === null) {
@@ -113,14 +128,14 @@ export function RoundMapSlot(): ReactNode {
         <View
             style={{
                 padding,
-                borderRadius: size / 2 + padding,
+                borderRadius: radius + padding,
                 backgroundColor: palette.accent,
             }}
         >
             <MapImage
                 path={content.mapImagePath}
-                size={size}
-                borderRadius={size / 2}
+                size={2 * radius}
+                borderRadius={radius}
             />
         </View>
     )
@@ -136,7 +151,10 @@ export function RoundMapAttribution(): ReactNode {
         <View style={{ paddingTop: 0.8 * unit }}>
             <Row gap={1}>
                 <MapboxLogo height={2.6 * unit} color={palette.text} />
-                <Attribution color={palette.muted} />
+                <Attribution
+                    color={palette.muted}
+                    size={MAX_ATTRIBUTION_SIZE}
+                />
             </Row>
         </View>
     )

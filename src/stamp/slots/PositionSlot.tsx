@@ -4,6 +4,7 @@ import { WARNING_COLORS } from '../../theme/palette'
 import { createSolidPalette, Surface } from '../containers/Surface'
 import { WrappingRow } from '../primitives/flexContainers'
 import { StampText, type ColorRole } from '../primitives/StampText'
+import { hasSlot } from '../slotPresence'
 import { useStamp } from '../StampContext'
 
 interface PositionSlotProps {
@@ -16,9 +17,13 @@ export function PositionSlot({
     isHeading,
     colorRole,
 }: PositionSlotProps): ReactNode {
-    const { content, palette, t } = useStamp()
+    const stamp = useStamp()
+    const { content, palette, t } = stamp
     const { warningContainer, onWarningContainer } = WARNING_COLORS
 
+    if (!hasSlot(stamp, 'position')) {
+        return null
+    }
     return (
         <WrappingRow gap={1.4}>
             <StampText

@@ -99,6 +99,7 @@ export const stampText = {
             bottom_strip: 'Bottom',
             inline: 'Inline',
         },
+        addLogo: 'Add logo',
         resetLayout: 'Reset position and size',
         layoutWasReset: 'Stamp position and size reset',
         locationHidden:
