@@ -2,4 +2,11 @@
 require('promise.withresolvers/auto')
 const { getDefaultConfig } = require('expo/metro-config')
 
-module.exports = getDefaultConfig(__dirname)
+const config = getDefaultConfig(__dirname)
+
+// Inline requires evaluate a module on first use, which keeps other screens off the start-up path.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+})
+
+module.exports = config

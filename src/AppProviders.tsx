@@ -10,6 +10,7 @@ import { AppThemeProvider } from './context/AppThemeProvider'
 import { DependenciesContext } from './context/DependenciesContext'
 import { SnackbarProvider } from './context/SnackbarProvider'
 import { StartupLoader } from './screens/startup/StartupLoader'
+import { StampRenderHost } from './stamp/StampRenderHost'
 import type { Dependencies } from './workflows/dependencies'
 
 interface AppProvidersProps {
@@ -30,7 +31,10 @@ export function AppProviders({
                             <SnackbarProvider>
                                 {/* Dialogs and sheets render in this host, so that they can show a snackbar. */}
                                 <Portal.Host>
-                                    <StartupLoader>{children}</StartupLoader>
+                                    <StartupLoader>
+                                        <StampRenderHost />
+                                        {children}
+                                    </StartupLoader>
                                 </Portal.Host>
                             </SnackbarProvider>
                         </AppThemeProvider>

@@ -6,7 +6,7 @@ import { PaperProvider, ThemeProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { requiresSystemFont } from '../domain/languages'
 import { getSystemColorRoles } from '../theme/dynamicColors'
-import { createTheme } from '../theme/theme'
+import { createTheme, type AppTheme } from '../theme/theme'
 import { useDependencies } from './DependenciesContext'
 import { useLanguage } from './useLanguage'
 
@@ -37,9 +37,13 @@ export function AppThemeProvider({ children }: ThemeProviderProps): ReactNode {
     )
 }
 
+export function useDarkTheme(): AppTheme {
+    return createTheme('dark', requiresSystemFont(useLanguage()))
+}
+
 /** Applies the dark palette regardless of the system setting, for screens that show a photo or the preview. */
 export function DarkThemeProvider({ children }: ThemeProviderProps): ReactNode {
-    const theme = createTheme('dark', requiresSystemFont(useLanguage()))
+    const theme = useDarkTheme()
 
     return <ThemeProvider theme={theme}>{children}</ThemeProvider>
 }

@@ -12,7 +12,7 @@ export interface PickedPhoto extends PickedFile, PixelSize {
 }
 
 export interface PhotoPicker {
-    /** Opens the system photo picker. Resolves with an empty array on cancel. */
+    /** Opens the system photo picker. Resolves with an empty array on cancel. Android can exceed `maxCount`. */
     readonly pickPhotos: (maxCount: number) => Promise<PickedPhoto[]>
     /** The selection that was in progress when Android destroyed the activity, if any. */
     readonly getPendingPhotos: () => Promise<PickedPhoto[]>

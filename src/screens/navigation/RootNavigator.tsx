@@ -3,13 +3,17 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useAppTheme } from '../../theme/theme'
+import { usePermissionsRequired } from '../permissions/usePermissionsRequired'
+import { useReminderLifecycle } from '../reminders/useReminderLifecycle'
 import { UnreadableDataDialog } from '../startup/UnreadableDataDialog'
 import { useAppLifecycle } from '../startup/useAppLifecycle'
 
 export function RootNavigator(): ReactNode {
     const { colors, dark } = useAppTheme()
     const animation = useReducedMotion() ? 'none' : 'default'
+    const arePermissionsRequired = usePermissionsRequired()
     useAppLifecycle()
+    useReminderLifecycle()
 
     const navigationTheme = {
         ...DefaultTheme,
@@ -24,7 +28,12 @@ export function RootNavigator(): ReactNode {
     return (
         <ThemeProvider value={navigationTheme}>
             <View style={[styles.fill, { backgroundColor: colors.background }]}>
-                <Stack screenOptions={{ headerShown: false, animation }} />
+                <Stack screenOptions={{ headerShown: false, animation }}>
+                    <Stack.Protected guard={!arePermissionsRequired}>
+                        <Stack.Screen name="(drawer)" />
+                    </Stack.Protected>
+                    <Stack.Screen name="permissions" />
+                </Stack>
             </View>
             <UnreadableDataDialog />
         </ThemeProvider>

@@ -3,13 +3,15 @@ import { useEffect } from 'react'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useForegroundEffect } from '../../context/useForegroundEffect'
 import { refreshPermissions } from '../../workflows/permissions'
+import { resumeRendering, runStartupMaintenance } from '../../workflows/startup'
 
-/** Starts the work that follows the first frame and repeats on each return to the foreground. */
+/** Starts the work that follows the first frame and each return to the foreground. */
 export function useAppLifecycle(): void {
     const dependencies = useDependencies()
 
     useEffect(() => {
         hideSplashScreen()
+        runStartupMaintenance(dependencies).catch(dependencies.logger.logError)
         return dependencies.networkMonitor.watchConnectivity((isOnline) => {
             dependencies.networkStore.setState({ isOnline })
         })
@@ -17,5 +19,6 @@ export function useAppLifecycle(): void {
 
     useForegroundEffect(() => {
         refreshPermissions(dependencies).catch(dependencies.logger.logError)
+        resumeRendering(dependencies).catch(dependencies.logger.logError)
     })
 }

@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { TabBar } from './TabBar'
+
+export function TabNavigator(): ReactNode {
+    return (
+        <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenOptions={{ headerShown: false }}
+        >
+            <Tabs.Screen name="index" />
+            <Tabs.Screen name="gallery" />
+            <Tabs.Screen name="reports" />
+        </Tabs>
+    )
+}
