@@ -1,0 +1,31 @@
+import { addMinutes } from 'date-fns/addMinutes'
+import type { Reminder } from '../src/domain/reminder'
+import type { Dependencies } from '../src/workflows/dependencies'
+import { TEST_TIMESTAMP } from './builders'
+import type { FakeServices } from './createFakeServices'
+
+/** A scheduled reminder for photo `a`, due `offsetMinutes` after `TEST_TIMESTAMP`. */
+export function buildReminder(
+    offsetMinutes: number,
+    overrides: Partial<Reminder> = {},
+): Reminder {
+    return {
+        id: `reminder-${offsetMinutes}`,
+        photoId: 'a',
+        fireAt: addMinutes(TEST_TIMESTAMP, offsetMinutes).toISOString(),
+        soundId: 'chime',
+        notificationId: null,
+        state: 'scheduled',
+        ...overrides,
+    }
+}
+
+/** Returns a `seedData` function for `renderApp`. */
+export function seedReminders(...reminders: Reminder[]) {
+    return ({ reminderStore }: Dependencies) =>
+        reminderStore.updateState({ reminders })
+}
+
+export function getPendingNotifications(services: FakeServices) {
+    return services.reminderScheduler.stateStore.getState().scheduled
+}
