@@ -1,4 +1,5 @@
 import { load as loadTags, type ExpandedTags } from 'exifreader'
+import * as v from 'valibot'
 import type { Coordinates } from './location'
 
 export interface PhotoMetadata {
@@ -12,6 +13,8 @@ export interface PhotoMetadata {
     /** True if `insertExif` marked the position as simulated. */
     readonly isMocked: boolean
 }
+
+const MockedMethodTagSchema = v.object({ description: v.literal('SIMULATED') })
 
 function readTags(bytes: Uint8Array): ExpandedTags {
     try {
@@ -67,6 +70,6 @@ export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
         utcOffsetMinutes: parseUtcOffset(exif?.OffsetTimeOriginal?.description),
         location: parseCoordinates(gps?.Latitude, gps?.Longitude),
         altitudeM: Number.isFinite(altitudeM) ? altitudeM : null,
-        isMocked: exif?.GPSProcessingMethod?.description === 'SIMULATED',
+        isMocked: v.is(MockedMethodTagSchema, exif?.GPSProcessingMethod),
     }
 }

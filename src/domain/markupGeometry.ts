@@ -64,6 +64,27 @@ export function estimateLabelBounds(shape: TextShape, size: PixelSize): Bounds {
     }
 }
 
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+    return {
+        x: start.x + (end.x - start.x) * fraction,
+        y: start.y + (end.y - start.y) * fraction,
+    }
+}
+
+/** One pass of Chaikin's corner cutting. Touch samples are far enough apart to show as corners at full resolution. */
+function smoothPolyline(points: readonly Point[]): Point[] {
+    const smoothedPoints = points.flatMap((end, index) => {
+        const start = points[index - 1]
+        return start
+            ? [
+                  interpolatePoint(start, end, 0.25),
+                  interpolatePoint(start, end, 0.75),
+              ]
+            : [end]
+    })
+    return [...smoothedPoints, ...points.slice(-1)]
+}
+
 function traceArrow(start: Point, end: Point, shortSide: number): Point[] {
     const tailAngle = Math.atan2(start.y - end.y, start.x - end.x)
     const headLength = Math.min(
@@ -96,7 +117,9 @@ function traceEllipse({ left, top, width, height }: Bounds): Point[] {
 /** The center line of `shape` as one polyline, in pixels of `size`. */
 export function traceShape(shape: StrokeShape, size: PixelSize): Point[] {
     if (shape.type === 'freehand') {
-        return shape.points.map((point) => convertToPixels(point, size))
+        return smoothPolyline(
+            shape.points.map((point) => convertToPixels(point, size)),
+        )
     }
     const start = convertToPixels(shape.start, size)
     const end = convertToPixels(shape.end, size)
@@ -116,13 +139,9 @@ export function subdividePolyline(
             1,
             Math.ceil(getPointDistance(start, end) / maxSegmentLength),
         )
-        return Array.from({ length: segmentCount }, (_, segmentIndex) => {
-            const fraction = (segmentIndex + 1) / segmentCount
-            return {
-                x: start.x + (end.x - start.x) * fraction,
-                y: start.y + (end.y - start.y) * fraction,
-            }
-        })
+        return Array.from({ length: segmentCount }, (_, segmentIndex) =>
+            interpolatePoint(start, end, (segmentIndex + 1) / segmentCount),
+        )
     })
 }
 

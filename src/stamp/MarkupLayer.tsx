@@ -18,7 +18,7 @@ import type { PixelSize } from '../domain/photo'
 import { MARKUP_PALETTE } from '../theme/markupColors'
 
 /** A fraction of the short side. Each `Svg` allocates a bitmap of its own size: 48 MB for a whole 12 MP photo. */
-const MAX_PART_LENGTH = 0.2
+const MAX_PART_LENGTH = 0.15
 
 interface ShapeProps<Shape> extends PixelSize {
     readonly shape: Shape

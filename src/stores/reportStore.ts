@@ -28,6 +28,8 @@ export function createReportStore({
         reports: null,
     }))
     const reportsById = new Map<string, Report>()
+    // Shared by concurrent callers, so that a second read cannot overwrite a later change.
+    let pendingLoad: Promise<readonly Report[]> | null = null
 
     function publishReports(): readonly Report[] {
         const reports = [...reportsById.values()].sort(
@@ -50,16 +52,23 @@ export function createReportStore({
         }
     }
 
-    async function loadReports(): Promise<readonly Report[]> {
-        const { reports } = store.getState()
-        if (reports) {
-            return reports
-        }
+    async function readAllReports(): Promise<readonly Report[]> {
         const keys = await keyValueStorage.getAllKeys()
         await Promise.all(
             keys.filter((key) => key.startsWith(KEY_PREFIX)).map(readReport),
         )
         return publishReports()
+    }
+
+    async function loadReports(): Promise<readonly Report[]> {
+        const { reports } = store.getState()
+        if (reports) {
+            return reports
+        }
+        pendingLoad ??= readAllReports().finally(() => {
+            pendingLoad = null
+        })
+        return pendingLoad
     }
 
     async function saveReport(report: Report): Promise<void> {

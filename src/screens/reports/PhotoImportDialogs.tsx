@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper'
 import { ActionButton } from '../../components/ActionButton'
 import { AppDialog } from '../../components/AppDialog'
 import { MonospaceText } from '../../components/MonospaceText'
+import { Notice } from '../../components/Notice'
 import { ProgressDialog } from '../../components/ProgressDialog'
 import { formatImportFailureCause } from '../../i18n/formatImportFailureCause'
 import { useAppTheme } from '../../theme/theme'
@@ -37,11 +38,6 @@ export function PhotoImportDialogs({
     return (
         <AppDialog
             title={t('photoImport.failedTitle', { count: failures.length })}
-            message={
-                importedCount > 0
-                    ? t('photoImport.imported', { count: importedCount })
-                    : undefined
-            }
             actions={
                 <ActionButton
                     mode="text"
@@ -61,6 +57,13 @@ export function PhotoImportDialogs({
                     </Text>
                 </View>
             ))}
+            {importedCount > 0 && (
+                <Notice
+                    tone="success"
+                    icon="check-circle-outline"
+                    text={t('photoImport.imported', { count: importedCount })}
+                />
+            )}
         </AppDialog>
     )
 }

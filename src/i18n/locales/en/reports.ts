@@ -5,8 +5,7 @@ export const reportsText = {
             'Turn your photos into a PDF, grouped by date and ready to send.',
         loadFailed: 'Your reports could not be loaded',
         create: 'New report',
-        draft: 'Draft',
-        draftStatus: 'Not exported yet',
+        draft: 'Draft, not exported yet',
         shareNamed: 'Share {{title}}',
         sharePdf: 'Share PDF',
         shareVolume: 'Share volume {{volume, number}} of {{total, number}}',
@@ -52,8 +51,6 @@ export const reportsText = {
         noMatchTitle: 'No photos match',
         noMatchMessage:
             'Choose other days or another project, or import photos.',
-        noSelectionTitle: 'No photos chosen yet',
-        noSelectionMessage: 'Choose photos that you took, or import others.',
         choosePhotos: 'Choose photos',
         nothingToChoose: 'No photos to choose from',
         nothingToChooseMessage:
@@ -68,6 +65,8 @@ export const reportsText = {
         dateAssigned: 'Moved to {{date}}',
         dateCleared: 'Assigned date cleared',
         undatedHint: 'Press and hold an undated photo to give it a date.',
+        pendingSync_one: '{{count, number}} photo is still pending sync',
+        pendingSync_other: '{{count, number}} photos are still pending sync',
         estimatedSize: 'about {{size}}',
         export: 'Export PDF',
         exporting: 'Making the PDF',
@@ -78,7 +77,7 @@ export const reportsText = {
     reportOptions: {
         title: 'PDF options',
         summary: 'Summary',
-        summaryHint: 'Optional. Printed at the start of the report.',
+        summaryHint: 'Optional. Shown before the photos.',
         pages: 'Pages',
         photosPerPage: 'Photos per page',
         paperSize: 'Paper size',

@@ -16,29 +16,18 @@ import type { DraftError } from '../../../domain/reportDraft'
 import { useDraftUpdater } from '../useReportDraft'
 import { FilterControls } from './FilterControls'
 
-interface NoPhotosNoticeProps {
-    readonly isManual: boolean
-}
-
-function NoPhotosNotice({ isManual }: NoPhotosNoticeProps): ReactNode {
+function NoMatchNotice(): ReactNode {
     const { t } = useTranslation()
     const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
 
-    if (!isFullyLoaded) {
-        return <LoadingState />
-    }
-    return isManual ? (
-        <Notice
-            icon="image-outline"
-            title={t('reportBuilder.noSelectionTitle')}
-            text={t('reportBuilder.noSelectionMessage')}
-        />
-    ) : (
+    return isFullyLoaded ? (
         <Notice
             icon="image-search-outline"
             title={t('reportBuilder.noMatchTitle')}
             text={t('reportBuilder.noMatchMessage')}
         />
+    ) : (
+        <LoadingState />
     )
 }
 
@@ -131,9 +120,9 @@ export function DraftForm({
                     }}
                 />
             )}
-            {errors.includes('noPhotos') && excludedCount === 0 && (
-                <NoPhotosNotice isManual={draft.filter.type === 'manual'} />
-            )}
+            {errors.includes('noPhotos') &&
+                excludedCount === 0 &&
+                draft.filter.type !== 'manual' && <NoMatchNotice />}
         </View>
     )
 }

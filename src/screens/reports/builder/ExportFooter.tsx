@@ -35,6 +35,9 @@ export function ExportFooter({
     const { runningTask, startTask } = useCancelableTask()
     const failureDialog = useDisclosure()
     const [exportedReport, setExportedReport] = useState<Report | null>(null)
+    const estimatedByteCount = Number(
+        estimatePdfByteCount(photos.length).toPrecision(2),
+    )
 
     function showReport(report: Report): void {
         setExportedReport(report)
@@ -71,10 +74,7 @@ export function ExportFooter({
                     {joinParts([
                         t('common.photoCount', { count: photos.length }),
                         t('reportBuilder.estimatedSize', {
-                            size: formatByteCount(
-                                estimatePdfByteCount(photos.length),
-                                t,
-                            ),
+                            size: formatByteCount(estimatedByteCount, t),
                         }),
                     ])}
                 </Text>

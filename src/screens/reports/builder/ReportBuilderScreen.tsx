@@ -1,19 +1,20 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { ActionButton } from '../../../components/ActionButton'
 import { PhotoGrid } from '../../../components/photoGrid/PhotoGrid'
 import { usePhotoSelection } from '../../../components/photoGrid/usePhotoSelection'
 import { Screen } from '../../../components/Screen'
-import { Footnote } from '../../../components/Section'
 import { useDependencies } from '../../../context/DependenciesContext'
 import { useErrorReporter } from '../../../context/useErrorReporter'
 import { usePhotoLibrary } from '../../../context/usePhotos'
 import { MAX_REPORT_PHOTO_COUNT } from '../../../domain/limits'
 import type { Photo } from '../../../domain/photo'
+import type { ReportDraft } from '../../../domain/report'
 import { findDraftErrors } from '../../../domain/reportDraft'
-import { groupReportPhotos } from '../../../domain/reportGroups'
+import type { ResolvedReport } from '../../../domain/reportFilter'
+import {
+    groupReportPhotos,
+    type ReportGroup,
+} from '../../../domain/reportGroups'
 import { pickReportPhotos } from '../../../workflows/reports/pickReportPhotos'
 import { PhotoImportDialogs } from '../PhotoImportDialogs'
 import { usePhotoImport } from '../usePhotoImport'
@@ -22,6 +23,7 @@ import { ActiveDraftGuard, type DraftProps } from './ActiveDraftGuard'
 import { BuilderHeader } from './BuilderHeader'
 import { DraftForm } from './DraftForm'
 import { ExportFooter } from './ExportFooter'
+import { PreviewFooter } from './PreviewFooter'
 import {
     BuilderSelectionHeader,
     DateAssignmentFooter,
@@ -31,18 +33,28 @@ function openPhoto(photo: Photo): void {
     router.navigate(`/photo/${photo.id}`)
 }
 
+interface Preview extends ResolvedReport {
+    /** `photos` up to the report limit, so that a filter that matches the whole library is not sorted. */
+    readonly previewPhotos: readonly Photo[]
+    readonly groups: readonly ReportGroup[]
+}
+
+/** A hook of its own, so that React Compiler memoizes `groups` by `photos` and a keystroke does not regroup. */
+function usePreview(draft: ReportDraft): Preview {
+    const { photos, excludedCount } = useDraftPhotos(draft)
+    const previewPhotos = photos.slice(0, MAX_REPORT_PHOTO_COUNT)
+    const groups = groupReportPhotos(previewPhotos)
+    return { photos, excludedCount, previewPhotos, groups }
+}
+
 function ReportBuilder({ draft }: DraftProps): ReactNode {
-    const { t } = useTranslation()
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
     const photoImport = usePhotoImport()
-    const selection = usePhotoSelection()
     const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
-    const { photos, excludedCount } = useDraftPhotos(draft)
+    const { photos, excludedCount, previewPhotos, groups } = usePreview(draft)
 
-    // A draft over the limit cannot be exported, so its preview does not sort the excess.
-    const previewPhotos = photos.slice(0, MAX_REPORT_PHOTO_COUNT)
-    const groups = groupReportPhotos(previewPhotos)
+    const selection = usePhotoSelection()
     const { selectedIds } = selection
     const selectedPhotos =
         selectedIds && previewPhotos.filter(({ id }) => selectedIds.has(id))
@@ -103,19 +115,10 @@ function ReportBuilder({ draft }: DraftProps): ReactNode {
                     />
                 }
                 footer={
-                    <View style={styles.gridFooter}>
-                        {groups.at(-1)?.date === null && !selectedIds && (
-                            <Footnote>
-                                {t('reportBuilder.undatedHint')}
-                            </Footnote>
-                        )}
-                        <ActionButton
-                            mode="outlined"
-                            icon="image-plus-outline"
-                            label={t('photoImport.action')}
-                            onPress={pickPhotos}
-                        />
-                    </View>
+                    <PreviewFooter
+                        photos={previewPhotos}
+                        onImport={pickPhotos}
+                    />
                 }
             />
             <PhotoImportDialogs photoImport={photoImport} />
@@ -126,7 +129,3 @@ function ReportBuilder({ draft }: DraftProps): ReactNode {
 export function ReportBuilderScreen(): ReactNode {
     return <ActiveDraftGuard Content={ReportBuilder} />
 }
-
-const styles = StyleSheet.create({
-    gridFooter: { gap: 12, paddingTop: 8 },
-})

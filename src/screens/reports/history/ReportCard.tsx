@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Icon } from 'react-native-paper'
+import { Icon, Text } from 'react-native-paper'
 import { HeaderAction } from '../../../components/HeaderAction'
 import type { IconName } from '../../../components/iconName'
 import { ListRow } from '../../../components/ListRow'
@@ -67,12 +67,12 @@ export function ReportCard({
         joinParts([
             report.projectName,
             t('common.photoCount', { count: report.photoIds.length }),
-            singlePdfPath === null &&
-                t('reports.volumeCount', { count: report.pdfPaths.length }),
         ]),
         joinParts([
             formatDate(date, locale.language, 'medium'),
-            formatTime(time, locale, 'minutes'),
+            singlePdfPath === null
+                ? t('reports.volumeCount', { count: report.pdfPaths.length })
+                : formatTime(time, locale, 'minutes'),
         ]),
     ]
 
@@ -99,7 +99,7 @@ export function ReportCard({
                         )}
                     </View>
                 }
-                title={report.title}
+                title={<Text variant="titleMedium">{report.title}</Text>}
                 description={descriptionLines.join('\n')}
                 action={
                     <HeaderAction
@@ -132,7 +132,7 @@ export function DraftCard({
             draft.projectName,
             t(`reportBuilder.filters.${draft.filter.type}`),
         ]),
-        joinParts([t('reports.draft'), t('reports.draftStatus')]),
+        t('reports.draft'),
     ]
 
     return (
@@ -143,7 +143,7 @@ export function DraftCard({
                         <IconTile icon="file-document-edit-outline" />
                     </View>
                 }
-                title={title}
+                title={<Text variant="titleMedium">{title}</Text>}
                 description={descriptionLines.join('\n')}
                 action={
                     <HeaderAction

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native'
+import { buildPhoto } from '../builders'
+import { pressButton } from '../cameraActions'
+import { advanceTime, renderApp } from '../renderApp'
+
+describe('acceptance check 9: last 7 days filter', () => {
+    it("lists today's photo but not the one from 10 days ago", async () => {
+        const { user } = await renderApp({
+            route: '/reports',
+            photos: [
+                buildPhoto({
+                    fileName: 'current',
+                    capturedAt: '2027-01-08T14:00:00.000Z',
+                }),
+                buildPhoto({
+                    fileName: 'earlier',
+                    capturedAt: '2026-12-29T14:00:00.000Z',
+                }),
+            ],
+        })
+        await pressButton(user, 'New report')
+        await pressButton(user, 'Last 1 month')
+        await advanceTime()
+        expect(screen.getAllByTestId('photo-tile')).toHaveLength(2)
+
+        await pressButton(user, 'Last 7 days')
+        await advanceTime()
+
+        expect(screen.getByTestId('photo-tile')).toHaveAccessibleName(
+            /^current/,
+        )
+    })
+})
