@@ -7,7 +7,10 @@ import * as v from 'valibot'
 const ROOT_DIRECTORY = path.join(__dirname, '..')
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/screens/about/licenses.json')
 
-/** Name prefixes of transitive dependencies that run only on the build machine, in development or on the web. */
+/**
+ * Name prefixes of transitive dependencies that run only on the build machine, in
+ * development or on the web.
+ */
 const EXCLUDED_PREFIXES = [
     '@babel/generator',
     '@babel/plugin-',

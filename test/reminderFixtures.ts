@@ -29,3 +29,10 @@ export function seedReminders(...reminders: Reminder[]) {
 export function getPendingNotifications(services: FakeServices) {
     return services.reminderScheduler.stateStore.getState().scheduled
 }
+
+/** Fixes `Date.now()` at `offsetMinutes` after `TEST_TIMESTAMP` and leaves timers real. */
+export function setClock(offsetMinutes: number) {
+    jest.spyOn(Date, 'now').mockReturnValue(
+        addMinutes(TEST_TIMESTAMP, offsetMinutes).getTime(),
+    )
+}

@@ -21,7 +21,10 @@ export class ReminderError extends Error {
     }
 }
 
-/** Keeps the list in `fireAt` order. A full list drops its oldest overdue reminders, or throws if it has too few. */
+/**
+ * Keeps the list in `fireAt` order. A full list drops its oldest overdue reminders, or
+ * throws if it has too few.
+ */
 export function insertReminders(
     reminders: readonly Reminder[],
     newReminders: readonly Reminder[],
@@ -52,7 +55,10 @@ export function isReminderDue(reminder: Reminder, nowMs: number): boolean {
     return getElapsedMs(reminder, nowMs) >= 0
 }
 
-/** Marks due reminders as fired, and drops cancelled and expired ones. Unchanged records keep their identity. */
+/**
+ * Marks due reminders as fired, and drops cancelled and expired ones. Unchanged records keep
+ * their identity.
+ */
 export function advanceReminders(
     reminders: readonly Reminder[],
     nowMs: number,

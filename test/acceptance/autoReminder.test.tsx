@@ -11,7 +11,7 @@ async function takePhotoWithReminder() {
         screen.getByRole('switch', { name: /Remind me after each photo/ }),
     )
     await pressButton(user, /When to remind me/)
-    await user.paste(screen.getByLabelText('Minutes after the photo'), '1')
+    await user.paste(screen.getByLabelText('Minutes later'), '1')
     await pressButton(user, 'Save')
     await pressButton(user, /Chime/)
     await user.press(screen.getByRole('radio', { name: 'Marimba' }))

@@ -83,7 +83,7 @@ test('reminder settings', async ({ app, page }) => {
     await app.captureState('reminders/settings-inexact-alarms')
 
     await delayRow.click()
-    await page.getByLabel('Minutes after the photo').fill('2000')
+    await page.getByLabel('Minutes later').fill('2000')
     await page.getByRole('button', { name: 'Save', exact: true }).click()
     await expect(page.getByText('Choose between 1 minute')).toBeVisible()
     await app.captureState('reminders/invalid-delay')

@@ -12,7 +12,10 @@ import { reconcileReminders } from '../../workflows/reminders/reconcileReminders
 import { rescheduleReminders } from '../../workflows/reminders/rescheduleReminders'
 import { watchDueReminders } from '../../workflows/reminders/watchDueReminders'
 
-/** Opens the photo of a tapped notification and keeps the notifications up to date. Call it once, in the root navigator. */
+/**
+ * Opens the photo of a tapped notification and keeps the notifications up to date. Call it
+ * once, in the root navigator.
+ */
 export function useReminderLifecycle(): void {
     const dependencies = useDependencies()
     const { logError } = dependencies.logger

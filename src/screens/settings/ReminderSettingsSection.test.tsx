@@ -6,7 +6,7 @@ import { renderApp } from '../../../test/renderApp'
 async function saveDelay(text: string) {
     const app = await renderApp({ route: '/settings' })
     await pressButton(app.user, /When to remind me/)
-    await app.user.paste(screen.getByLabelText('Minutes after the photo'), text)
+    await app.user.paste(screen.getByLabelText('Minutes later'), text)
     await pressButton(app.user, 'Save')
     return app
 }

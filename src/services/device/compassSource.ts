@@ -12,7 +12,10 @@ import type { Logger } from '../logger'
 import { startWatch } from './startWatch'
 import { SENSOR_INTERVAL_MS, watchUpVector } from './upVector'
 
-/** Other negative values are valid: Android does not wrap a heading that a western declination takes below 0. */
+/**
+ * Other negative values are valid: Android does not wrap a heading that a western
+ * declination takes below 0.
+ */
 const UNKNOWN_TRUE_HEADING = -1
 /** On the scale 0 (none), 1 (low), 2 (medium), 3 (high). */
 const MIN_HEADING_ACCURACY = 2

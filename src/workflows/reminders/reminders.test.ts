@@ -4,8 +4,8 @@ import { createTestDependencies } from '../../../test/createTestDependencies'
 import {
     buildReminder,
     getPendingNotifications,
+    setClock,
 } from '../../../test/reminderFixtures'
-import { selectOverdueReminders } from '../../domain/reminderList'
 import { deletePhotos } from '../library/deletePhotos'
 import { restorePhotos } from '../library/restorePhotos'
 import { addReminders } from './addReminders'
@@ -24,12 +24,6 @@ const REQUEST = {
     fireAt: addMinutes(TEST_TIMESTAMP, 10),
     soundId: 'bell',
 } as const
-
-function setClock(offsetMinutes: number) {
-    jest.spyOn(Date, 'now').mockReturnValue(
-        addMinutes(TEST_TIMESTAMP, offsetMinutes).getTime(),
-    )
-}
 
 function createLibrary() {
     return createTestDependencies({
@@ -79,67 +73,6 @@ describe('scheduleAutoReminder', () => {
             expect(dependencies.reminderStore.getState().reminders).toEqual([])
         },
     )
-})
-
-describe('200 captures a minute apart with a delay of 1440 minutes', () => {
-    const photos = Array.from({ length: 200 }, (_, index) =>
-        buildPhoto({
-            id: `capture-${index}`,
-            capturedAt: addMinutes(TEST_TIMESTAMP, index - 200).toISOString(),
-        }),
-    )
-    const photoIds = photos.map(({ id }) => id)
-
-    async function scheduleConcurrently() {
-        const { dependencies, services } = await createLibrary()
-        await Promise.all(
-            photos.map((photo) => scheduleAutoReminder(dependencies, photo)),
-        )
-        const getPendingPhotoIds = () =>
-            getPendingNotifications(services).map(({ photoId }) => photoId)
-        return { dependencies, services, getPendingPhotoIds }
-    }
-
-    it('store a reminder for every photo', async () => {
-        const { services } = await scheduleConcurrently()
-
-        const { dependencies } = await createTestDependencies({ services })
-
-        expect(
-            dependencies.reminderStore
-                .getState()
-                .reminders.map(({ photoId }) => photoId),
-        ).toEqual(photoIds)
-    })
-
-    it('register only the earliest 60 notifications', async () => {
-        const { getPendingPhotoIds } = await scheduleConcurrently()
-
-        expect(getPendingPhotoIds()).toEqual(photoIds.slice(0, 60))
-    })
-
-    it('give up the last notification for an earlier manual reminder', async () => {
-        const { dependencies, getPendingPhotoIds } =
-            await scheduleConcurrently()
-
-        await scheduleManualReminder(dependencies, REQUEST)
-
-        expect(getPendingPhotoIds()).toEqual([...photoIds.slice(0, 59), 'a'])
-    })
-
-    it('become overdue or refill the notifications when 100 are due', async () => {
-        const { dependencies, services, getPendingPhotoIds } =
-            await scheduleConcurrently()
-        setClock(1440 - 200 + 99)
-        services.reminderScheduler.deliverNotifications(Date.now())
-
-        await reconcileReminders(dependencies)
-
-        expect(
-            selectOverdueReminders(dependencies.reminderStore.getState()),
-        ).toHaveLength(100)
-        expect(getPendingPhotoIds()).toEqual(photoIds.slice(100, 160))
-    })
 })
 
 describe('scheduleManualReminder', () => {

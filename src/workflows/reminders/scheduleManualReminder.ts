@@ -7,7 +7,10 @@ import {
 } from './addReminders'
 import { cancelReminders, dismissDueReminders } from './cancelReminders'
 
-/** Replaces the photo's overdue reminders. After a failure no new reminder remains, so a retry adds only one. */
+/**
+ * Replaces the photo's overdue reminders. After a failure no new reminder remains, so a
+ * retry adds only one.
+ */
 export async function scheduleManualReminder(
     dependencies: Dependencies,
     request: ReminderRequest,

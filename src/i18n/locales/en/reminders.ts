@@ -32,7 +32,7 @@ export const remindersText = {
         settingsTitle: 'Share reminders',
         automatic: 'Remind me after each photo',
         delay: 'When to remind me',
-        delayLabel: 'Minutes after the photo',
+        delayLabel: 'Minutes later',
         delayHint: 'From 1 to 1440 (24 hours)',
         delayInvalid: 'Choose between 1 minute and 24 hours (1440 minutes).',
         minutesLater_one: '{{count, number}} minute later',
