@@ -45,6 +45,7 @@ export function PhotoThumbnail({
                     source={{ uri: fileSystem.getUri(path) }}
                     recyclingKey={photo.id}
                     cachePolicy="memory"
+                    contentPosition="top"
                     accessibilityLabel=""
                     style={StyleSheet.absoluteFill}
                     onError={() => {

@@ -59,10 +59,13 @@ function getSearchText(photo: Photo): string {
     )
 }
 
-/** `photoTexts` parallels `day.photos`. `dayText` rejects a day without a match in one string search. */
+/** `dayText` rejects a day without a match in one string search. */
 const getDayIndex = memoizeByIdentity((day: PhotoDay) => {
-    const photoTexts = day.photos.map(getSearchText)
-    return { photoTexts, dayText: photoTexts.join(' ') }
+    const entries = day.photos.map((photo) => ({
+        photo,
+        text: getSearchText(photo),
+    }))
+    return { entries, dayText: entries.map(({ text }) => text).join(' ') }
 })
 
 /** Indexes one batch of days from `startIndex` and returns the index of the first day after the batch. */
@@ -73,7 +76,7 @@ export function indexNextDays(
     let endIndex = startIndex
     let photoCount = 0
     for (const day of days.slice(startIndex)) {
-        photoCount += getDayIndex(day).photoTexts.length
+        photoCount += getDayIndex(day).entries.length
         endIndex += 1
         if (photoCount >= INDEX_BATCH_SIZE) {
             break
@@ -94,10 +97,13 @@ export function searchPhotoDay(
     if (terms.length === 0) {
         return day.photos
     }
-    const { photoTexts, dayText } = getDayIndex(day)
-    const containsTerms = (text = ''): boolean =>
-        terms.every((term) => text.includes(term))
-    return containsTerms(dayText)
-        ? day.photos.filter((_, index) => containsTerms(photoTexts[index]))
-        : []
+    const { entries, dayText } = getDayIndex(day)
+    if (!terms.every((term) => dayText.includes(term))) {
+        return []
+    }
+    let matches = entries
+    for (const term of terms) {
+        matches = matches.filter(({ text }) => text.includes(term))
+    }
+    return matches.map(({ photo }) => photo)
 }

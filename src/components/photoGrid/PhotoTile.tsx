@@ -121,15 +121,16 @@ const styles = StyleSheet.create({
     },
     checkbox: {
         position: 'absolute',
-        top: 6,
-        start: 6,
+        bottom: 6,
+        end: 6,
         borderWidth: 2,
         borderColor: PHOTO_OVERLAY_COLORS.color,
         backgroundColor: 'rgba(0, 0, 0, 0.35)',
     },
+    // At the top, because most templates put the stamp at the bottom.
     time: {
         position: 'absolute',
-        bottom: 6,
+        top: 6,
         start: 6,
         paddingHorizontal: 6,
         borderRadius: 8,

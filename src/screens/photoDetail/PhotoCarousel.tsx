@@ -14,7 +14,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import type { Photo } from '../../domain/photo'
+import { hasStampedFile, type Photo } from '../../domain/photo'
 import { CARD_RADIUS, SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import { PagerButtons } from './PagerButtons'
 import { PhotoImage } from './PhotoImage'
@@ -131,7 +131,12 @@ function SwipeablePage({
                             color={colors.outline}
                         />
                     )}
-                    <PhotoImage photo={photo} variant="thumbnail" />
+                    <PhotoImage
+                        photo={photo}
+                        variant={
+                            hasStampedFile(photo) ? 'thumbnail' : 'original'
+                        }
+                    />
                     {hasFile && <PhotoImage photo={photo} variant="stamped" />}
                 </Pressable>
             </Animated.View>

@@ -79,7 +79,7 @@ export function RecycleBinActions({
                 <ConfirmDialog
                     title={t('recycleBin.purgeTitle', { count })}
                     message={t('recycleBin.purgeMessage')}
-                    confirmLabel={purgeLabel}
+                    confirmLabel={t('common.delete')}
                     onCancel={confirmation.onClose}
                     onConfirm={() => {
                         confirmation.onClose()

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Text, View } from 'react-native'
+import { StyleSheet, Text, View } from 'react-native'
 import { ActivityIndicator, Icon } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
@@ -55,17 +55,19 @@ export function UnsyncedPhotoRow({
                     </Text>
                 }
                 action={
-                    <ActionButton
-                        mode="tonal"
-                        label={t('common.retry')}
-                        accessibilityLabel={t('syncScan.retryPhoto', {
-                            name: photo.fileName,
-                        })}
-                        disabled={!canRetry}
-                        onPress={() => {
-                            onRetry([photo.id])
-                        }}
-                    />
+                    <View style={styles.action}>
+                        <ActionButton
+                            mode="tonal"
+                            label={t('common.retry')}
+                            accessibilityLabel={t('syncScan.retryPhoto', {
+                                name: photo.fileName,
+                            })}
+                            disabled={!canRetry}
+                            onPress={() => {
+                                onRetry([photo.id])
+                            }}
+                        />
+                    </View>
                 }
             />
         )
@@ -95,3 +97,7 @@ export function UnsyncedPhotoRow({
         />
     )
 }
+
+const styles = StyleSheet.create({
+    action: { paddingEnd: 8 },
+})
