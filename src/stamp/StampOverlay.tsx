@@ -76,7 +76,10 @@ export function StampOverlay(props: StampOverlayProps): ReactNode {
             testID="stamp-overlay"
             style={[styles.overlay, { width, height, direction }]}
         >
-            <View ref={contentRef} style={{ minHeight: height }}>
+            <View
+                ref={contentRef}
+                style={[styles.content, { width, minHeight: height }]}
+            >
                 <StampContext value={stamp}>
                     <Layout />
                     <WeatherStrip />
@@ -93,4 +96,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         pointerEvents: 'none',
     },
+    // Yoga measures an absolute view without a height limit, so an overflow shows in its height.
+    content: { position: 'absolute' },
 })

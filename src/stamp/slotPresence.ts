@@ -1,4 +1,24 @@
-import type { Stamp } from './StampContext'
+import type { WeatherLayout } from '../domain/stampSettings'
+import type { Alignment, Stamp } from './StampContext'
+
+export function hasWeatherAt(
+    { content, snapshot }: Stamp,
+    weatherLayout: WeatherLayout,
+): boolean {
+    return (
+        content.weather !== null &&
+        snapshot.stampSettings.weatherLayout === weatherLayout
+    )
+}
+
+/** The top corner that holds the weather. The setting is physical, so it is not mirrored with the stamp. */
+export function getWeatherCorner(stamp: Stamp): Alignment | null {
+    const isLeft = hasWeatherAt(stamp, 'top_left')
+    if (!isLeft && !hasWeatherAt(stamp, 'top_right')) {
+        return null
+    }
+    return isLeft === (stamp.direction === 'ltr') ? 'flex-start' : 'flex-end'
+}
 
 const SLOT_PREDICATES = {
     map: ({ content }) => content.mapImagePath !== null,
@@ -11,9 +31,7 @@ const SLOT_PREDICATES = {
     altitude: ({ content }) => content.altitude !== null,
     bearing: ({ content }) => content.bearing !== null,
     dateTime: ({ content }) => content.date !== null || content.time !== null,
-    inlineWeather: ({ content, snapshot }) =>
-        content.weather !== null &&
-        snapshot.stampSettings.weatherLayout === 'inline',
+    inlineWeather: (stamp) => hasWeatherAt(stamp, 'inline'),
     notes: ({ content }) => content.notes.length > 0,
 } satisfies Record<string, (stamp: Stamp) => boolean>
 

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native'
 import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
 import { pressButton } from '../../../test/cameraActions'
-import { NO_PROVIDERS } from '../../../test/createTestDependencies'
+import { NO_PROVIDERS } from '../../../test/createFakeServices'
 import {
     advanceTime,
     renderApp,

@@ -43,7 +43,7 @@ export function MovablePanel({
     const startFraction = direction === 'rtl' ? 1 - x : x
 
     return (
-        <View style={styles.area}>
+        <>
             <Spacer fraction={y} />
             <View style={[styles.row, { padding: margin }]}>
                 {stamp.surfaceType === 'scrim' && (
@@ -70,11 +70,10 @@ export function MovablePanel({
                 <View style={{ flexGrow: 1 - startFraction }} />
             </View>
             <Spacer fraction={1 - y} />
-        </View>
+        </>
     )
 }
 
 const styles = StyleSheet.create({
-    area: { flexGrow: 1 },
     row: { flexDirection: 'row' },
 })

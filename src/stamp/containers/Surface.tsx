@@ -42,7 +42,7 @@ export function hasFilledPanels({ surfaceType }: Stamp): boolean {
     return surfaceType !== 'scrim' && surfaceType !== 'highlight'
 }
 
-interface SurfaceProps {
+export interface SurfaceProps {
     /** Replaces the template's palette for the surface and its children. */
     readonly palette?: TemplatePalette
     readonly padding?: keyof typeof PADDINGS
@@ -93,7 +93,7 @@ export function Surface({
             style={[
                 styles.surface,
                 { backgroundColor: palette.surface },
-                !isFullBleed && shapeStyle,
+                isFullBleed ? styles.fullBleed : shapeStyle,
                 style,
             ]}
         >
@@ -120,11 +120,12 @@ export function PanelSurface({ children }: PanelSurfaceProps): ReactNode {
     }
     return (
         <View
-            style={
+            style={[
+                styles.unfilled,
                 stamp.surfaceType === 'highlight' && {
                     alignItems: stamp.alignment,
-                }
-            }
+                },
+            ]}
         >
             {children}
             <PatternBand name={stamp.ornament} />
@@ -134,4 +135,6 @@ export function PanelSurface({ children }: PanelSurfaceProps): ReactNode {
 
 const styles = StyleSheet.create({
     surface: { flexShrink: 1, maxWidth: '100%', overflow: 'hidden' },
+    fullBleed: { alignSelf: 'stretch' },
+    unfilled: { maxWidth: '100%' },
 })

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { TextColumn } from '../primitives/flexContainers'
-import { WeatherValues } from '../slots/WeatherSlot'
+import { getWeatherCorner } from '../slotPresence'
 import { useStamp } from '../StampContext'
-import { Surface } from './Surface'
+import { WeatherWidget } from './WeatherWidget'
 
 interface CornerProps {
     readonly alignment: 'flex-start' | 'flex-end'
@@ -11,13 +11,9 @@ interface CornerProps {
 }
 
 function Corner({ alignment, children }: CornerProps): ReactNode {
-    const { content, direction, margin, snapshot, unit } = useStamp()
-    // The weather position is physical, so it is not mirrored with the rest of the stamp.
-    const isLeft = (alignment === 'flex-start') === (direction === 'ltr')
-    const position = isLeft ? 'top_left' : 'top_right'
-    const hasWeather =
-        content.weather !== null &&
-        snapshot.stampSettings.weatherLayout === position
+    const stamp = useStamp()
+    const { margin, unit } = stamp
+    const hasWeather = getWeatherCorner(stamp) === alignment
 
     if (!hasWeather && !children) {
         return <View />
@@ -28,12 +24,7 @@ function Corner({ alignment, children }: CornerProps): ReactNode {
         >
             {hasWeather && (
                 <TextColumn alignment={alignment}>
-                    <Surface
-                        testID={`stamp-weather-${position}`}
-                        padding="compact"
-                    >
-                        <WeatherValues />
-                    </Surface>
+                    <WeatherWidget />
                 </TextColumn>
             )}
             {children ? (

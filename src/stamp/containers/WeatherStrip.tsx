@@ -1,27 +1,17 @@
 import type { ReactNode } from 'react'
 import { TextColumn } from '../primitives/flexContainers'
-import { WeatherValues } from '../slots/WeatherSlot'
+import { hasWeatherAt } from '../slotPresence'
 import { useStamp } from '../StampContext'
-import { Surface } from './Surface'
+import { WeatherWidget } from './WeatherWidget'
 
 export function WeatherStrip(): ReactNode {
-    const { content, snapshot } = useStamp()
+    const stamp = useStamp()
 
-    if (
-        content.weather === null ||
-        snapshot.stampSettings.weatherLayout !== 'bottom_strip'
-    ) {
-        return null
-    }
     return (
-        <Surface
-            testID="stamp-weather-bottom_strip"
-            isFullBleed
-            padding="compact"
-        >
+        hasWeatherAt(stamp, 'bottom_strip') && (
             <TextColumn alignment="center">
-                <WeatherValues />
+                <WeatherWidget isFullBleed />
             </TextColumn>
-        </Surface>
+        )
     )
 }

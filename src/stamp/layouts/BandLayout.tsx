@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { PanelOutline } from '../containers/PanelOutline'
 import { Spacer } from '../containers/Spacer'
 import { Surface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { Divider } from '../primitives/Divider'
-import { Row, TextColumn } from '../primitives/flexContainers'
+import { Row } from '../primitives/flexContainers'
 import { hasAnySlot, hasSlot } from '../slotPresence'
 import { AddressSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
@@ -52,7 +52,7 @@ export function BandLayout(): ReactNode {
                 <View>
                     <Surface isFullBleed ornamentEdge="top">
                         <Row>
-                            <TextColumn>
+                            <View style={styles.caption}>
                                 <NotesSlot variant="title" />
                                 <AddressSlot colorRole="muted" />
                                 <DateTimeSlot
@@ -64,7 +64,7 @@ export function BandLayout(): ReactNode {
                                 />
                                 {!hasTwoColumns && measurements}
                                 <InlineWeatherSlot />
-                            </TextColumn>
+                            </View>
                             {hasTwoColumns && (
                                 <>
                                     <Divider thickness={0.15} />
@@ -85,3 +85,7 @@ export function BandLayout(): ReactNode {
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    caption: { flex: 1 },
+})

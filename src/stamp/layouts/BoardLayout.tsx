@@ -31,13 +31,13 @@ function BoardHeader(): ReactNode {
             padding="compact"
             palette={createSolidPalette(palette)}
         >
-            <Row gap={1.6}>
-                <StampIcon name="helmet" size={4.6} />
-                <TextColumn>
+            <Row isSpread>
+                <Row gap={1.6}>
+                    <StampIcon name="helmet" size={4.6} />
                     <StampText variant="title">
                         {snapshot.stampedProjectName ?? t('stamp.boardTitle')}
                     </StampText>
-                </TextColumn>
+                </Row>
                 <LogoSlot />
             </Row>
         </Surface>
@@ -78,7 +78,7 @@ export function BoardLayout(): ReactNode {
                     padding={fields.length > 0 ? 'regular' : 'none'}
                     ornamentEdge="bottom"
                 >
-                    <Row gap={1.6} verticalAlignment="flex-start">
+                    <Row isSpread gap={1.6} verticalAlignment="flex-start">
                         <View
                             style={[styles.table, { rowGap: 0.6 * stamp.unit }]}
                         >

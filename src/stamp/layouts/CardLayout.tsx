@@ -2,11 +2,10 @@ import type { ReactNode } from 'react'
 import { MovablePanel } from '../containers/MovablePanel'
 import { PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
-import { Row, TextColumn } from '../primitives/flexContainers'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoRow } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { MapRow } from '../slots/MapRow'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -22,21 +21,18 @@ export function CardLayout(): ReactNode {
             <TopCorners />
             <MovablePanel maxWidth={95} isStretched>
                 <PanelSurface>
-                    <Row>
-                        <MapSlot size={25} />
-                        <TextColumn>
-                            <LogoRow>
-                                <AddressHeadingSlot />
-                                <PositionSlot
-                                    isHeading={content.address === null}
-                                />
-                                <DateTimeSlot />
-                            </LogoRow>
-                            <AltitudeAndBearingRow />
-                            <InlineWeatherSlot />
-                            <NotesSlot colorRole="accent" />
-                        </TextColumn>
-                    </Row>
+                    <MapRow>
+                        <LogoRow>
+                            <AddressHeadingSlot />
+                            <PositionSlot
+                                isHeading={content.address === null}
+                            />
+                            <DateTimeSlot />
+                        </LogoRow>
+                        <AltitudeAndBearingRow />
+                        <InlineWeatherSlot />
+                        <NotesSlot colorRole="accent" />
+                    </MapRow>
                 </PanelSurface>
             </MovablePanel>
         </>

@@ -32,7 +32,7 @@ export function ClockLayout(): ReactNode {
                 isStretched={hasSlot(stamp, 'map')}
             >
                 <PanelSurface>
-                    <Row verticalAlignment="flex-end">
+                    <Row isSpread verticalAlignment="flex-end">
                         <TextColumn>
                             <ClockSlot />
                             <AddressHeadingSlot variant="strong" />

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react'
 import { MovablePanel } from '../containers/MovablePanel'
 import { PanelSurface, Surface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
-import { Row, TextColumn } from '../primitives/flexContainers'
 import { Reticle } from '../primitives/Reticle'
 import { hasAnySlot, hasSlot } from '../slotPresence'
 import { AddressSlot } from '../slots/AddressSlot'
 import { StackedDateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoRow } from '../slots/LogoSlot'
-import { MapSlot } from '../slots/MapSlot'
+import { MapRow } from '../slots/MapRow'
 import { AltitudeAndBearingRow } from '../slots/measurementSlots'
 import { NotesSlot } from '../slots/NotesSlot'
 import { PositionSlot } from '../slots/PositionSlot'
@@ -41,18 +40,15 @@ export function HudLayout(): ReactNode {
                 externalSlots={['dateTime']}
             >
                 <PanelSurface>
-                    <Row>
-                        <MapSlot />
-                        <TextColumn>
-                            <LogoRow>
-                                <PositionSlot isHeading colorRole="accent" />
-                                <AltitudeAndBearingRow colorRole="muted" />
-                            </LogoRow>
-                            <AddressSlot />
-                            <InlineWeatherSlot colorRole="muted" />
-                            <NotesSlot colorRole="accent" />
-                        </TextColumn>
-                    </Row>
+                    <MapRow>
+                        <LogoRow>
+                            <PositionSlot isHeading colorRole="accent" />
+                            <AltitudeAndBearingRow colorRole="muted" />
+                        </LogoRow>
+                        <AddressSlot />
+                        <InlineWeatherSlot colorRole="muted" />
+                        <NotesSlot colorRole="accent" />
+                    </MapRow>
                 </PanelSurface>
             </MovablePanel>
         </StampContext>

@@ -23,7 +23,7 @@ export function PlainLayout(): ReactNode {
         <>
             <TopCorners />
             <MovablePanel maxWidth={95} isStretched={hasSlot(stamp, 'map')}>
-                <Row verticalAlignment="flex-end">
+                <Row isSpread verticalAlignment="flex-end">
                     {isAtEnd && <ImageColumn alignment="flex-start" />}
                     <TextColumn alignment={isAtEnd ? 'flex-end' : 'flex-start'}>
                         <PanelSurface>

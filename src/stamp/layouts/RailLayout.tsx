@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { MovablePanel } from '../containers/MovablePanel'
 import { PanelOutline } from '../containers/PanelOutline'
-import { Surface } from '../containers/Surface'
+import {
+    createSolidPalette,
+    PanelSurface,
+    Surface,
+} from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
+import { WeatherWidget } from '../containers/WeatherWidget'
 import { Row, TextColumn } from '../primitives/flexContainers'
 import { StampIcon } from '../primitives/StampIcon'
-import { hasAnySlot, hasSlot } from '../slotPresence'
+import { getWeatherCorner, hasAnySlot, hasSlot } from '../slotPresence'
 import { StackedDateTimeSlot } from '../slots/dateTimeSlots'
 import { getLabeledFields } from '../slots/labeledFields'
 import { LogoSlot } from '../slots/LogoSlot'
 import { MapSlot } from '../slots/MapSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
+import { isLastFit } from '../stampFit'
 
 const FIELD_NAMES = [
     'position',
@@ -21,73 +28,97 @@ const FIELD_NAMES = [
     'notes',
 ] as const
 
-/** In stamp units. */
+// Sizes are in stamp units.
 const RAIL_WIDTH = 34
 const MAP_SIZE = 29.2
-const WIDENED_RAIL_FRACTION = 0.62
+
+/** A fraction of the photo's width. */
+const WIDENED_RAIL_WIDTH = 0.6
+
+function RailContent(): ReactNode {
+    const stamp = useStamp()
+    const gap = 1.8 * stamp.unit
+    const fields = getLabeledFields(stamp, FIELD_NAMES, 'body')
+
+    return (
+        <View style={{ gap }}>
+            {hasSlot(stamp, 'map', 'logo') && (
+                <View style={[styles.images, { gap }]}>
+                    <MapSlot size={MAP_SIZE} />
+                    <LogoSlot />
+                </View>
+            )}
+            {hasSlot(stamp, 'dateTime') && (
+                <View>
+                    <StackedDateTimeSlot variant="headline" />
+                </View>
+            )}
+            {fields.map(({ iconName, value }) => (
+                <Row key={iconName} gap={1} verticalAlignment="flex-start">
+                    <View style={{ paddingTop: 0.4 * stamp.unit }}>
+                        <StampIcon name={iconName} colorRole="accent" />
+                    </View>
+                    <TextColumn>{value}</TextColumn>
+                </Row>
+            ))}
+            <InlineWeatherSlot />
+        </View>
+    )
+}
 
 /** Side Rail: a column of icons and values along the start edge. */
 export function RailLayout(): ReactNode {
     const stamp = useStamp()
     const { fit, unit } = stamp
+
+    // Notes that overflow the widened rail need the whole width.
+    if (!hasAnySlot(stamp) || isLastFit(fit)) {
+        return (
+            <>
+                <TopCorners />
+                <MovablePanel maxWidth={RAIL_WIDTH}>
+                    <PanelSurface>
+                        <RailContent />
+                    </PanelSurface>
+                </MovablePanel>
+            </>
+        )
+    }
     const width = fit.isWidened
-        ? WIDENED_RAIL_FRACTION * stamp.width
+        ? WIDENED_RAIL_WIDTH * stamp.width
         : RAIL_WIDTH * unit
+    const isWeatherOnRail = getWeatherCorner(stamp) === 'flex-start'
 
     return (
-        <View style={styles.row}>
-            {hasAnySlot(stamp) && (
-                <View style={{ width }}>
-                    <Surface isFullBleed ornamentEdge="top" style={styles.rail}>
-                        <View style={{ rowGap: 1.8 * unit }}>
-                            {hasSlot(stamp, 'map', 'logo') && (
-                                <View
-                                    style={[styles.images, { gap: 1.8 * unit }]}
-                                >
-                                    <MapSlot size={MAP_SIZE} />
-                                    <LogoSlot />
-                                </View>
-                            )}
-                            {hasSlot(stamp, 'dateTime') && (
-                                <View>
-                                    <StackedDateTimeSlot variant="headline" />
-                                </View>
-                            )}
-                            {getLabeledFields(stamp, FIELD_NAMES, 'body').map(
-                                ({ iconName, value }) => (
-                                    <Row
-                                        key={iconName}
-                                        gap={1}
-                                        verticalAlignment="flex-start"
-                                    >
-                                        <View
-                                            style={{ paddingTop: 0.4 * unit }}
-                                        >
-                                            <StampIcon
-                                                name={iconName}
-                                                colorRole="accent"
-                                            />
-                                        </View>
-                                        <TextColumn>{value}</TextColumn>
-                                    </Row>
-                                ),
-                            )}
-                            <InlineWeatherSlot />
-                        </View>
-                    </Surface>
-                    <PanelOutline />
-                </View>
-            )}
+        <View style={[styles.row, styles.photoArea]}>
+            <View style={styles.row}>
+                <Surface
+                    isFullBleed
+                    ornamentEdge="top"
+                    header={
+                        isWeatherOnRail && (
+                            <WeatherWidget
+                                isFullBleed
+                                palette={createSolidPalette(stamp.palette)}
+                            />
+                        )
+                    }
+                    style={{ width }}
+                >
+                    <RailContent />
+                </Surface>
+                <PanelOutline />
+            </View>
             <View style={styles.corners}>
-                <TopCorners />
+                {!isWeatherOnRail && <TopCorners />}
             </View>
         </View>
     )
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexGrow: 1 },
-    rail: { flexGrow: 1 },
+    row: { flexDirection: 'row' },
+    photoArea: { flexGrow: 1 },
     images: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -37,7 +37,7 @@ export function TagLayout(): ReactNode {
                             <PatternBand name="dashes" />
                         </View>
                     )}
-                    <Row>
+                    <Row isSpread>
                         <TextColumn>
                             <PositionSlot />
                             <DateTimeSlot />

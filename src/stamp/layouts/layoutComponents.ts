@@ -13,7 +13,10 @@ import { StripLayout } from './StripLayout'
 import { TagLayout } from './TagLayout'
 import { TilesLayout } from './TilesLayout'
 
-/** Each layout renders into a column as tall as the photo. It shows every slot and one `TopCorners`. */
+/**
+ * Each layout renders into a column as tall as the photo and must show every slot. Use `flexGrow` only in that
+ * column or in a row of fixed width: unlike a browser, Yoga expands a content-sized parent to fit a growing child.
+ */
 export const LAYOUT_COMPONENTS: Record<LayoutId, ComponentType> = {
     card: CardLayout,
     hud: HudLayout,

@@ -8,7 +8,7 @@ interface TextColumnProps {
     readonly children: ReactNode
 }
 
-/** Stacks slots and fills the free width of a `Row`. It has no row gap, so a missing slot takes no space. */
+/** Stacks slots. It has no row gap, so a missing slot takes no space. */
 export function TextColumn({
     alignment,
     children,
@@ -33,6 +33,8 @@ interface RowProps {
     /** In stamp units. */
     readonly gap?: number
     readonly verticalAlignment?: Alignment
+    /** Puts the free width between the children. */
+    readonly isSpread?: boolean
     readonly children: ReactNode
 }
 
@@ -40,19 +42,24 @@ interface RowProps {
 export function Row({
     gap = 2.4,
     verticalAlignment = 'center',
+    isSpread,
     children,
 }: RowProps): ReactNode {
     const { unit } = useStamp()
     const rowStyle = { columnGap: gap * unit, alignItems: verticalAlignment }
 
-    return <View style={[styles.row, rowStyle]}>{children}</View>
+    return (
+        <View style={[styles.row, isSpread && styles.spread, rowStyle]}>
+            {children}
+        </View>
+    )
 }
 
 /** Places values side by side and wraps between them before it wraps within one. */
 export function WrappingRow({
     gap = 2.2,
     children,
-}: Omit<RowProps, 'verticalAlignment'>): ReactNode {
+}: Pick<RowProps, 'gap' | 'children'>): ReactNode {
     const { alignment, surfaceType, unit } = useStamp()
     const rowStyle = {
         columnGap: (surfaceType === 'highlight' ? 0.6 : gap) * unit,
@@ -60,12 +67,23 @@ export function WrappingRow({
     }
 
     return (
-        <View style={[styles.row, styles.wrapping, rowStyle]}>{children}</View>
+        <View style={[styles.row, styles.wrapping, rowStyle]}>
+            {children}
+            {/* Yoga can wrap the last child of a content-sized row because of a rounding error. This one has no height. */}
+            <View
+                style={[
+                    styles.roundingAllowance,
+                    { marginHorizontal: -rowStyle.columnGap / 2 },
+                ]}
+            />
+        </View>
     )
 }
 
 const styles = StyleSheet.create({
-    column: { flexGrow: 1, flexShrink: 1 },
+    column: { flexShrink: 1 },
     row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
+    spread: { justifyContent: 'space-between' },
+    roundingAllowance: { width: 0.1 },
     wrapping: { flexWrap: 'wrap', alignItems: 'center' },
 })

@@ -35,7 +35,7 @@ interface LogoRowProps {
 /** A column of slots with the logo at its end. */
 export function LogoRow({ children }: LogoRowProps): ReactNode {
     return (
-        <Row gap={1.6} verticalAlignment="flex-start">
+        <Row isSpread gap={1.6} verticalAlignment="flex-start">
             <TextColumn>{children}</TextColumn>
             <LogoSlot />
         </Row>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Row, WrappingRow } from '../primitives/flexContainers'
 import { StampIcon } from '../primitives/StampIcon'
 import { StampText, type TextAppearance } from '../primitives/StampText'
+import { hasSlot } from '../slotPresence'
 import { useStamp } from '../StampContext'
 
 export function AltitudeSlot(appearance: TextAppearance): ReactNode {
@@ -32,6 +33,11 @@ export function BearingSlot(appearance: TextAppearance): ReactNode {
 }
 
 export function AltitudeAndBearingRow(appearance: TextAppearance): ReactNode {
+    const stamp = useStamp()
+
+    if (!hasSlot(stamp, 'altitude', 'bearing')) {
+        return null
+    }
     return (
         <WrappingRow>
             <AltitudeSlot {...appearance} />
