@@ -1,4 +1,6 @@
 import '@expo/metro-runtime'
+// Must be evaluated before any module calls StyleSheet.create.
+import './browser/polyfills'
 import { registerRootComponent } from 'expo'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { Platform } from 'react-native'

@@ -2,7 +2,11 @@ import { ExpoRoot } from 'expo-router'
 import type { ReactNode } from 'react'
 import type { StoreApi } from 'zustand'
 import { AppProviders } from '../../src/AppProviders'
-import type { TextDirection } from '../../src/domain/languages'
+import {
+    getTextDirection,
+    type Language,
+    type TextDirection,
+} from '../../src/domain/languages'
 import {
     createDependencies,
     type Dependencies,
@@ -16,7 +20,6 @@ import { updateSimulator } from '../simulator/simulator'
 import { useAsyncValue } from '../useAsyncValue'
 import { createBrowserServices } from './createBrowserServices'
 import { DirectionProvider } from './layoutDirection'
-import { installPolyfills } from './polyfills'
 import { createBrowserRoutes } from './routes'
 import { APP_STARTED_EVENT } from './windowApi'
 
@@ -37,20 +40,26 @@ async function startSession(): Promise<BrowserSession> {
         await seedStorage(services, launchOptions)
     }
 
-    installPolyfills()
     const dependencies = createDependencies(services)
+    const { directionStore, setDirection } =
+        browserServices.layoutDirectionManager
+    // Paper reads the direction when the new language re-renders it, so the direction must change first.
+    dependencies.i18n.on('languageChanging', (language: Language) => {
+        setDirection(getTextDirection(language))
+    })
+
     window.trigpoint = createDevControls(dependencies, simulator)
     window.parent.dispatchEvent(new Event(APP_STARTED_EVENT))
 
     return {
         dependencies,
-        directionStore: browserServices.layoutDirectionManager.directionStore,
+        directionStore,
         content: new URLSearchParams(window.location.search).has(
             'contactSheet',
         ) ? (
             <ContactSheet />
         ) : (
-            <ExpoRoot context={createBrowserRoutes()} />
+            <ExpoRoot context={createBrowserRoutes(directionStore)} />
         ),
     }
 }

@@ -1,13 +1,17 @@
-import { LocaleProvider } from 'expo-router'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { I18nManager, StyleSheet, View } from 'react-native'
 import { createStore, useStore, type StoreApi } from 'zustand'
 import type { TextDirection } from '../../src/domain/languages'
 import type { LayoutDirectionManager } from '../../src/services/layoutDirectionManager'
-import { setI18nManagerDirection } from './polyfills'
 
 export interface BrowserLayoutDirectionManager extends LayoutDirectionManager {
     readonly directionStore: StoreApi<TextDirection>
+}
+
+/** Paper reads the direction from `I18nManager`, which is a constant in react-native-web. */
+function setI18nManagerDirection(direction: TextDirection): void {
+    const constants = { isRTL: direction === 'rtl' }
+    Object.assign(I18nManager, constants, { getConstants: () => constants })
 }
 
 /** Applies a direction at once, because a browser needs no reload to mirror its layout. */
@@ -28,6 +32,12 @@ export function createBrowserLayoutDirectionManager(): BrowserLayoutDirectionMan
     }
 }
 
+/** Paper positions field and chip labels with `left` and `right`, which only a phone swaps. */
+const MIRRORED_PAPER_CSS = `
+    [data-testid$='-label-active'], [data-testid$='-label-inactive'] { left: auto !important; right: 0 }
+    [data-testid$='-label-background'] { left: auto !important; right: 8px }
+    [data-testid='chip'] > div > div + [dir] { margin-inline: 8px 16px !important }`
+
 interface DirectionProviderProps {
     readonly directionStore: StoreApi<TextDirection>
     readonly children: ReactNode
@@ -43,7 +53,8 @@ export function DirectionProvider({
 
     return (
         <View {...webProps} style={styles.fill}>
-            <LocaleProvider direction={direction}>{children}</LocaleProvider>
+            {direction === 'rtl' && <style>{MIRRORED_PAPER_CSS}</style>}
+            {children}
         </View>
     )
 }

@@ -8,7 +8,7 @@ import {
     View,
 } from 'react-native'
 import { ThemeProvider } from 'react-native-paper'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import { ActionButton } from '../../src/components/ActionButton'
 import { ScreenScrollView } from '../../src/components/Screen'
 import { createI18n } from '../../src/i18n/i18n'
@@ -36,49 +36,57 @@ export function SimulatorLayout({
     const [isExpanded, setIsExpanded] = useState(false)
 
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            enabled={isExpanded}
-            style={[
-                styles.fill,
-                isWide && styles.row,
-                { backgroundColor: theme.colors.background },
-            ]}
-        >
-            <View style={isWide ? styles.phone : styles.fill}>{children}</View>
-            <SafeAreaView
-                edges={['bottom']}
-                style={
-                    isWide ? styles.sidePane : isExpanded && styles.bottomPane
-                }
+        <SafeAreaProvider>
+            <KeyboardAvoidingView
+                behavior="padding"
+                enabled={isExpanded}
+                style={[
+                    styles.fill,
+                    isWide && styles.row,
+                    { backgroundColor: theme.colors.background },
+                ]}
             >
-                <I18nextProvider i18n={i18n}>
-                    <ThemeProvider theme={theme}>
-                        {!isWide && (
-                            <ActionButton
-                                mode="text"
-                                label="Simulator"
-                                icon={
-                                    isExpanded ? 'chevron-down' : 'chevron-up'
+                <View style={isWide ? styles.phone : styles.fill}>
+                    {children}
+                </View>
+                <SafeAreaView
+                    edges={['bottom']}
+                    style={
+                        isWide
+                            ? styles.sidePane
+                            : isExpanded && styles.bottomPane
+                    }
+                >
+                    <I18nextProvider i18n={i18n}>
+                        <ThemeProvider theme={theme}>
+                            {!isWide && (
+                                <ActionButton
+                                    mode="text"
+                                    label="Simulator"
+                                    icon={
+                                        isExpanded
+                                            ? 'chevron-down'
+                                            : 'chevron-up'
+                                    }
+                                    onPress={() => {
+                                        setIsExpanded(!isExpanded)
+                                    }}
+                                />
+                            )}
+                            <View
+                                style={
+                                    isWide || isExpanded
+                                        ? styles.fill
+                                        : styles.hidden
                                 }
-                                onPress={() => {
-                                    setIsExpanded(!isExpanded)
-                                }}
-                            />
-                        )}
-                        <View
-                            style={
-                                isWide || isExpanded
-                                    ? styles.fill
-                                    : styles.hidden
-                            }
-                        >
-                            <ScreenScrollView>{panel}</ScreenScrollView>
-                        </View>
-                    </ThemeProvider>
-                </I18nextProvider>
-            </SafeAreaView>
-        </KeyboardAvoidingView>
+                            >
+                                <ScreenScrollView>{panel}</ScreenScrollView>
+                            </View>
+                        </ThemeProvider>
+                    </I18nextProvider>
+                </SafeAreaView>
+            </KeyboardAvoidingView>
+        </SafeAreaProvider>
     )
 }
 

@@ -24,12 +24,15 @@ function collectPageErrors(page: Page): string[] {
 }
 
 export const test = baseTest.extend<{ app: AppDriver }>({
-    app: async ({ page }, provideFixture, testInfo) => {
+    page: async ({ page }, provideFixture) => {
         const pageErrors = collectPageErrors(page)
         // Disconnects Metro's hot reload, so that editing a file does not affect a running test.
         await page.routeWebSocket(/\/(hot|message)/, () => undefined)
-        await provideFixture(await createAppDriver(page, testInfo.outputDir))
+        await provideFixture(page)
         expect(pageErrors, 'page errors').toEqual([])
+    },
+    app: async ({ page }, provideFixture, testInfo) => {
+        await provideFixture(await createAppDriver(page, testInfo.outputDir))
     },
 })
 

@@ -131,6 +131,8 @@ export async function captureState(
     cdpSession: CDPSession,
     stateName: string,
 ): Promise<void> {
+    // A phone has no hover state.
+    await page.mouse.move(0, 0)
     if (environment.SCREENSHOT_LANGUAGES.length === 0) {
         await captureVariants(page, cdpSession, stateName)
     } else {
