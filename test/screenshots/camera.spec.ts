@@ -44,23 +44,23 @@ test('camera controls', async ({ app, page }) => {
     await expect(page.getByTestId('photo-thumbnail')).toBeVisible({
         timeout: 60_000,
     })
-    await app.captureState('camera-good-fix')
+    await app.captureState('camera/good-fix')
 
     await dragElement(
         page.getByRole('button', { name: 'Move or resize the stamp' }),
         { x: 0, y: -200 },
     )
-    await app.captureState('camera-moving-stamp')
+    await app.captureState('camera/moving-stamp')
     await page.getByRole('button', { name: 'Reset' }).click()
     await page.getByRole('button', { name: 'Done' }).click()
 
     await page.getByRole('button', { name: 'Show grid' }).click()
     await page.getByRole('button', { name: 'Zoom' }).click()
     await page.getByRole('button', { name: 'Zoom in' }).click()
-    await app.captureState('camera-zoom-and-grid')
+    await app.captureState('camera/zoom-and-grid')
 
     await page.getByRole('button', { name: 'Auto flash' }).click()
-    await app.captureState('camera-flash')
+    await app.captureState('camera/flash')
 })
 
 test('camera badges', async ({ app, page }) => {
@@ -74,9 +74,9 @@ test('camera badges', async ({ app, page }) => {
         const badge = page.getByRole('button', { name: badgeName })
         await app.updateSimulator(changes)
         await expect(badge).toBeVisible()
-        await app.captureState(`camera-${stateName}`)
+        await app.captureState(`camera/${stateName}`)
         await badge.click()
-        await app.captureState(`camera-${stateName}-message`)
+        await app.captureState(`camera/${stateName}-message`)
         await page.getByRole('button', { name: 'Close', exact: true }).click()
     }
 })
@@ -91,23 +91,28 @@ test('camera lifecycle', async ({ app, page }) => {
         },
     })
     await expect(page.getByText('Camera access is off')).toBeVisible()
-    await app.captureState('camera-denied')
+    await app.captureState('camera/denied')
 
     await app.updateSimulator({ permissions: { camera: 'granted' } })
     await expect(page.getByLabel('Starting camera')).toBeVisible()
-    await app.captureState('camera-starting')
+    await app.captureState('camera/starting')
 
     await app.updateSimulator({ camera: { status: 'mount_error' } })
     await expect(page.getByText('The camera stopped')).toBeVisible()
-    await app.captureState('camera-error')
+    await app.captureState('camera/error')
 
     await app.updateSimulator({ camera: { status: 'ready' } })
     await page.getByRole('button', { name: 'Retry' }).click()
-    await app.captureState('camera-location-denied')
+    await app.captureState('camera/location-denied')
 
     await app.updateSimulator({ permissions: { location: 'granted' } })
     await expect(page.getByTestId('live-stamp')).toContainText('51.500700')
-    await app.captureState('camera-no-providers')
+    await app.captureState('camera/no-providers')
+
+    await app.updateSimulator({ camera: { status: 'capture_error' } })
+    await page.getByRole('button', { name: 'Take photo' }).click()
+    await expect(page.getByText('The photo was not saved')).toBeVisible()
+    await app.captureState('camera/capture-failed')
 })
 
 test('camera in landscape and while saving', async ({ app, page }) => {
@@ -116,7 +121,7 @@ test('camera in landscape and while saving', async ({ app, page }) => {
         simulator: { camera: { sceneId: 'bridge', orientation: 'landscape' } },
     })
     await expect(page.getByTestId('live-stamp')).toContainText('Bridge Street')
-    await app.captureState('camera-landscape')
+    await app.captureState('camera/landscape')
 
     await page.evaluate(() => {
         Object.assign(window.trigpoint.dependencies.fileSystem, {
@@ -125,5 +130,5 @@ test('camera in landscape and while saving', async ({ app, page }) => {
     })
     await page.getByRole('button', { name: 'Take photo' }).click()
     await expect(page.getByLabel('Saving photo')).toBeVisible()
-    await app.captureState('camera-saving')
+    await app.captureState('camera/saving')
 })

@@ -10,6 +10,7 @@ export interface CameraChipProps {
     readonly label: string
     readonly accessibilityLabel?: string
     readonly tone?: 'neutral' | 'active' | 'warning'
+    readonly isExpanded?: boolean
     readonly onPress: () => void
 }
 
@@ -19,6 +20,7 @@ export function CameraChip({
     label,
     accessibilityLabel = label,
     tone = 'neutral',
+    isExpanded,
     onPress,
 }: CameraChipProps): ReactNode {
     const { colors } = useAppTheme()
@@ -32,6 +34,7 @@ export function CameraChip({
         <Pressable
             role="button"
             aria-label={accessibilityLabel}
+            aria-expanded={isExpanded}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
             onPress={onPress}
         >

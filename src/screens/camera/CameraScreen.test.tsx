@@ -1,4 +1,4 @@
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { renderApp } from '../../../test/renderApp'
 import { act, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { pressButton, pressShutter } from '../../../test/cameraActions'

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router'
+import { useDrawerStatus } from 'expo-router/drawer'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -16,13 +17,14 @@ export function CameraScreen(): ReactNode {
     const { permissionStore, pendingNoteStore } = useDependencies()
     const insets = useSafeAreaInsets()
     const isFocused = useIsFocused()
+    const isDrawerOpen = useDrawerStatus() === 'open'
     const paddingBottom = useIsCameraTabBarHidden() ? insets.bottom : 0
     const isCameraGranted = useStore(permissionStore).camera === 'granted'
     const [pendingNote] = useStore(pendingNoteStore).pendingNotes
 
     return (
         <DarkThemeProvider>
-            {isFocused && <StatusBar style="light" />}
+            {isFocused && !isDrawerOpen && <StatusBar style="light" />}
             <View
                 style={[
                     styles.screen,

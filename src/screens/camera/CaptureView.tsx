@@ -6,6 +6,7 @@ import type { CameraHandle } from '../../services/cameraPreview'
 import { CameraHeader } from './controls/CameraHeader'
 import { ShutterRow } from './controls/ShutterRow'
 import { ZoomControl } from './controls/ZoomControl'
+import { CaptureFailureNotice } from './preview/CaptureFailureNotice'
 import { ShutterFlash } from './preview/ShutterFlash'
 import { usePreviewLayout } from './preview/usePreviewLayout'
 import { Viewfinder, type CameraStatus } from './preview/Viewfinder'
@@ -21,7 +22,8 @@ export function CaptureView(): ReactNode {
     const cameraRef = useRef<CameraHandle>(null)
     const [status, setStatus] = useState<CameraStatus>('starting')
     const lens = useLens()
-    const { pressCount, isSaving, takePhoto } = useShutter(cameraRef)
+    const { pressCount, isSaving, failureMessage, dismissFailure, takePhoto } =
+        useShutter(cameraRef)
     const { previewSize, containerProps } = usePreviewLayout()
     const editor = useStampEditor(previewSize)
     useLiveReadings(lens.facing)
@@ -52,6 +54,12 @@ export function CaptureView(): ReactNode {
                         />
                     )}
                     {pressCount > 0 && <ShutterFlash key={pressCount} />}
+                    {failureMessage !== null && (
+                        <CaptureFailureNotice
+                            message={failureMessage}
+                            onDismiss={dismissFailure}
+                        />
+                    )}
                 </View>
             </View>
             {editor.isEditing ? (

@@ -3,7 +3,6 @@ import { useState, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 import { useDependencies } from '../../context/DependenciesContext'
-import { useSnackbar } from '../../context/SnackbarProvider'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useSettings } from '../../context/useSettings'
 import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
@@ -20,17 +19,24 @@ interface Shutter {
     readonly pressCount: number
     /** True from a press until its original is stored. Further presses are accepted meanwhile. */
     readonly isSaving: boolean
+    /** Why a photo was not stored or not stamped. The next press clears it. */
+    readonly failureMessage: string | null
+    readonly dismissFailure: () => void
     readonly takePhoto: () => void
 }
 
 export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
     const { t } = useTranslation()
     const dependencies = useDependencies()
-    const showSnackbar = useSnackbar()
     const reportError = useErrorReporter()
     const { silentShutterOn } = useSettings()
     const [pressCount, setPressCount] = useState(0)
     const [settledCount, setSettledCount] = useState(0)
+    const [failureMessage, setFailureMessage] = useState<string | null>(null)
+
+    function dismissFailure(): void {
+        setFailureMessage(null)
+    }
 
     function handleStored(capture: Capture): void {
         setSettledCount((count) => count + 1)
@@ -38,7 +44,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
         requestDynamicNote(dependencies, capture).catch(reportError)
         void capture.waitForRender().then((isRendered) => {
             if (!isRendered) {
-                showSnackbar({ text: t('camera.renderFailed') })
+                setFailureMessage(t('camera.renderFailed'))
             }
         })
     }
@@ -47,12 +53,10 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
         setSettledCount((count) => count + 1)
         if (error instanceof StorageFullError) {
             const size = formatByteCount(MIN_CAPTURE_STORAGE_BYTES, t)
-            showSnackbar({
-                text: t('cameraStatus.storageFullMessage', { size }),
-            })
+            setFailureMessage(t('camera.captureRefused', { size }))
         } else {
             dependencies.logger.logError(error)
-            showSnackbar({ text: t('camera.captureFailed') })
+            setFailureMessage(t('camera.captureFailed'))
         }
     }
 
@@ -65,10 +69,17 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
             camera.takePicture({ isSilent: silentShutterOn }),
         ).then(handleStored, handleFailure)
         setPressCount((count) => count + 1)
+        dismissFailure()
         impactAsync(ImpactFeedbackStyle.Medium).catch(
             dependencies.logger.logError,
         )
     }
 
-    return { pressCount, isSaving: settledCount < pressCount, takePhoto }
+    return {
+        pressCount,
+        isSaving: settledCount < pressCount,
+        failureMessage,
+        dismissFailure,
+        takePhoto,
+    }
 }

@@ -63,6 +63,7 @@ export function NotesScreen(): ReactNode {
                     />
                 ) : (
                     <>
+                        <Footnote>{t('notes.savedHint')}</Footnote>
                         <Sortable.Grid
                             customHandle
                             data={notes}
@@ -81,7 +82,6 @@ export function NotesScreen(): ReactNode {
                                 moveNote(fromIndex, toIndex)
                             }}
                         />
-                        <Footnote>{t('notes.savedHint')}</Footnote>
                     </>
                 )}
             </Animated.ScrollView>

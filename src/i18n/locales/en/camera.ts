@@ -4,6 +4,8 @@ export const cameraText = {
         photoSaved: 'Photo saved',
         saving: 'Saving photo',
         captureFailed: 'The photo was not saved. Take it again.',
+        captureRefused:
+            'No photo was taken. A photo needs {{size}} of free space.',
         renderFailed:
             'The photo is saved but has no stamp yet. Trigpoint will try again.',
         starting: 'Starting camera',
@@ -61,7 +63,7 @@ export const cameraText = {
             'Less than {{size}} is free on this phone. Free some space soon to keep taking photos.',
         storageFull: 'Storage full',
         storageFullMessage:
-            'A photo needs {{size}} of free space. Free some space to take more.',
+            'Less than {{size}} is free on this phone. You cannot take photos until you free some space.',
         freeSpace: 'Free up space',
     },
     stampLayout: {

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 4,
         paddingHorizontal: SCREEN_MARGIN,
-        paddingBottom: 8,
+        paddingBottom: 6,
     },
     flip: { borderRadius: MIN_TOUCH_SIZE / 2 },
 })

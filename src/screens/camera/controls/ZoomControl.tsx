@@ -38,6 +38,7 @@ export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
                         ? t('camera.zoomLevel', { percent })
                         : t('camera.zoom')
                 }
+                isExpanded={stepper.isOpen}
                 onPress={stepper.isOpen ? stepper.onClose : stepper.onOpen}
             />
             {stepper.isOpen && (

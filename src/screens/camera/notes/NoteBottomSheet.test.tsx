@@ -12,8 +12,8 @@ function getNoteField() {
     return screen.getByLabelText('Note for this photo')
 }
 
-async function dismissSheet() {
-    await fireEvent(screen.getByText('Add a note'), 'accessibilityEscape')
+function dismissSheet() {
+    return fireEvent(screen.getByText('Add a note'), 'accessibilityEscape')
 }
 
 async function renderSheetWithText(text: string) {

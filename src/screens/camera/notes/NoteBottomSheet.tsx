@@ -108,5 +108,10 @@ export function NoteBottomSheet({
 }
 
 const styles = StyleSheet.create({
-    input: { maxHeight: 120 },
+    input: {
+        maxHeight: 88,
+        paddingTop: 0,
+        paddingBottom: 0,
+        marginVertical: 14,
+    },
 })

@@ -41,6 +41,7 @@ export function Viewfinder({
                 message={t('camera.errorMessage')}
             >
                 <ActionButton
+                    icon="refresh"
                     label={t('common.retry')}
                     onPress={() => {
                         onStatusChange('starting')

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { shallow } from 'zustand/vanilla/shallow'
 import { HeaderAction } from '../../../components/HeaderAction'
 import { translateLayout } from '../../../domain/stampGeometry'
 import { cameraStyles } from '../cameraStyles'
@@ -10,10 +11,10 @@ const MOVE_STEP = 40
 const SCALE_STEP = 0.1
 
 const MOVE_ACTIONS = [
-    { direction: 'left', translation: { x: -MOVE_STEP, y: 0 } },
-    { direction: 'up', translation: { x: 0, y: -MOVE_STEP } },
-    { direction: 'down', translation: { x: 0, y: MOVE_STEP } },
-    { direction: 'right', translation: { x: MOVE_STEP, y: 0 } },
+    { name: 'left', icon: 'arrow-left', x: -MOVE_STEP, y: 0 },
+    { name: 'up', icon: 'arrow-up', x: 0, y: -MOVE_STEP },
+    { name: 'down', icon: 'arrow-down', x: 0, y: MOVE_STEP },
+    { name: 'right', icon: 'arrow-right', x: MOVE_STEP, y: 0 },
 ] as const
 
 const SCALE_ACTIONS = [
@@ -25,35 +26,32 @@ interface StampEditorButtonsProps {
     readonly editor: StampEditor
 }
 
-/** The alternatives to dragging and pinching the stamp. */
+/** The alternatives to dragging and pinching the stamp. Each is disabled at its limit. */
 export function StampEditorButtons({
     editor,
 }: StampEditorButtonsProps): ReactNode {
     const { t } = useTranslation()
-    const { layout, geometry, isMovable, saveLayout } = editor
+    const { layout, geometry, isMovable, clampLayout, saveLayout } = editor
+    const moveButtons = MOVE_ACTIONS.map((action) => ({
+        ...action,
+        nextLayout: translateLayout(layout, action, geometry),
+    }))
+    const scaleButtons = SCALE_ACTIONS.map((action) => ({
+        ...action,
+        nextLayout: { ...layout, scale: layout.scale + action.delta },
+    }))
+    const buttons = isMovable ? [...moveButtons, ...scaleButtons] : scaleButtons
 
     return (
         <View style={[cameraStyles.toolbar, styles.buttons]}>
-            {isMovable &&
-                MOVE_ACTIONS.map(({ direction, translation }) => (
-                    <HeaderAction
-                        key={direction}
-                        icon={`arrow-${direction}`}
-                        label={t(`stampLayout.${direction}`)}
-                        onPress={() => {
-                            saveLayout(
-                                translateLayout(layout, translation, geometry),
-                            )
-                        }}
-                    />
-                ))}
-            {SCALE_ACTIONS.map(({ name, icon, delta }) => (
+            {buttons.map(({ name, icon, nextLayout }) => (
                 <HeaderAction
                     key={name}
                     icon={icon}
                     label={t(`stampLayout.${name}`)}
+                    disabled={shallow(clampLayout(nextLayout), layout)}
                     onPress={() => {
-                        saveLayout({ ...layout, scale: layout.scale + delta })
+                        saveLayout(nextLayout)
                     }}
                 />
             ))}
