@@ -186,7 +186,7 @@ export const shellText = {
         backupCount_other: '{{count, number}} photos are in the backup.',
         backupFailed:
             'The backup stopped. Check that the folder is available and has enough space. Your earlier backup is unchanged.',
-        notBackedUp: 'Missing or changed on this phone',
+        notBackedUp: 'Missing on this phone',
         restore: 'Restore from a backup',
         restoreHint: 'Adds what is missing here and removes nothing',
         restoring: 'Restoring',

@@ -1,0 +1,55 @@
+import isEqual from 'fast-deep-equal'
+import { listPhotoPaths, type PhotoEntry } from '../../domain/backup'
+import { mergeByKey } from '../../domain/merge'
+import type { Photo } from '../../domain/photo'
+import type { FileSystem } from '../../services/fileSystem'
+import { backUpFiles, findBackupFile, type BatchTarget } from './backupFiles'
+import type { ExternalTree } from './externalTree'
+
+export function isPhotoBackedUp(
+    root: ExternalTree,
+    photo: Photo,
+    entry: PhotoEntry | undefined,
+): boolean {
+    return (
+        entry !== undefined &&
+        isEqual(entry.photo, photo) &&
+        entry.files.length === listPhotoPaths(photo).length &&
+        entry.files.every((file) => findBackupFile(root, file))
+    )
+}
+
+/**
+ * Copies the files of `photo` that the backup lacks. A file that has vanished from the device, or has
+ * changed there without an edit, does not supersede its earlier copy. Call it from a `photoQueue` task.
+ */
+export async function backUpPhoto(
+    fileSystem: FileSystem,
+    batch: BatchTarget,
+    photo: Photo,
+    previousEntry: PhotoEntry | undefined,
+): Promise<PhotoEntry> {
+    const paths = listPhotoPaths(photo)
+    const previousFiles = (previousEntry?.files ?? []).filter(
+        (file) => paths.includes(file.path) && findBackupFile(batch.root, file),
+    )
+    const isEdited =
+        previousEntry?.photo.revision !== photo.revision ||
+        !isEqual(previousEntry.photo.versions, photo.versions)
+    const candidatePaths = isEdited
+        ? paths
+        : paths.filter(
+              (path) => !previousFiles.some((file) => file.path === path),
+          )
+
+    const files = await backUpFiles(
+        fileSystem,
+        batch,
+        candidatePaths,
+        previousFiles,
+    )
+    return {
+        photo,
+        files: mergeByKey(files, previousFiles, (file) => file.path),
+    }
+}
