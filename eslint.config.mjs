@@ -118,6 +118,8 @@ export default defineConfig(
         files: ['**/*.test.tsx'],
         extends: [testingLibrary.configs['flat/react']],
         settings: { 'testing-library/custom-renders': 'off' },
+        // fireEvent is asynchronous in React Native Testing Library 14.
+        rules: { 'testing-library/no-await-sync-events': 'off' },
     },
     { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
 )

@@ -1,5 +1,7 @@
 import { randomUUID as mockRandomUUID } from 'node:crypto'
 import { format } from 'node:util'
+import '@shopify/flash-list/jestSetup'
+import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }))
 
@@ -13,6 +15,35 @@ jest.mock('expo-localization', () => ({
         },
     ],
     getCalendars: () => [{ uses24hourClock: true }],
+}))
+
+jest.mock('react-native-worklets', () =>
+    jest.requireActual<object>('react-native-worklets/src/mock'),
+)
+
+jest.mock(
+    'react-native-safe-area-context',
+    () =>
+        jest.requireActual<{ default: object }>(
+            'react-native-safe-area-context/jest/mock',
+        ).default,
+)
+
+// Metro bundles the bottom sheet's source. Its CommonJS build would capture whole modules in worklets.
+jest.mock('@gorhom/bottom-sheet', () =>
+    jest.requireActual<object>('@gorhom/bottom-sheet/src'),
+)
+
+// The test renderer has no native view tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+    findNodeHandle: () => 1,
+}))
+
+// An icon is a font glyph, which would become part of the accessible names that tests query.
+jest.mock('@react-native-vector-icons/material-design-icons', () => ({
+    __esModule: true,
+    default: 'Icon',
+    MaterialDesignIcons: 'Icon',
 }))
 
 const consoleMessages: string[] = []

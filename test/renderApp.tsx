@@ -1,4 +1,4 @@
-import './routerMocks'
+import './appTestSetup'
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import type { ReactNode } from 'react'

@@ -83,16 +83,25 @@ export function Notice({
 const styles = StyleSheet.create({
     notice: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
+        justifyContent: 'flex-end',
         minHeight: 56,
         paddingStart: 16,
         paddingEnd: 4,
         borderRadius: CARD_RADIUS,
     },
-    text: { flex: 1, paddingStart: 16, paddingEnd: 8, paddingVertical: 10 },
+    text: {
+        flexGrow: 1,
+        flexBasis: '50%',
+        paddingStart: 16,
+        paddingEnd: 8,
+        paddingVertical: 10,
+    },
     action: {
         minHeight: MIN_TOUCH_SIZE,
-        maxWidth: '40%',
+        maxWidth: '100%',
         justifyContent: 'center',
         paddingHorizontal: 12,
         borderRadius: MIN_TOUCH_SIZE / 2,

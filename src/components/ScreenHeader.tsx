@@ -11,6 +11,8 @@ interface ScreenHeaderProps {
     readonly leading?: ReactNode
     /** Tints the bar, as during a selection. */
     readonly isContextual?: boolean
+    /** Uses a smaller title, for a file name. */
+    readonly isCompact?: boolean
     /** Trailing `HeaderAction`s. */
     readonly children?: ReactNode
 }
@@ -19,6 +21,7 @@ export function ScreenHeader({
     title,
     leading,
     isContextual,
+    isCompact,
     children,
 }: ScreenHeaderProps): ReactNode {
     const { colors } = useAppTheme()
@@ -33,7 +36,7 @@ export function ScreenHeader({
                 {leading ?? <BackAction />}
                 <Text
                     role="heading"
-                    variant="headlineSmall"
+                    variant={isCompact ? 'titleMedium' : 'headlineSmall'}
                     numberOfLines={2}
                     maxFontSizeMultiplier={1.3}
                     style={styles.title}

@@ -28,6 +28,7 @@ export function TextField({
     errorText,
     surface = 'screen',
     style,
+    contentStyle,
     onChangeText,
     ...inputProps
 }: TextFieldProps): ReactNode {
@@ -69,6 +70,10 @@ export function TextField({
                     onChangeText?.(text)
                 }}
                 error={Boolean(error)}
+                contentStyle={[
+                    inputProps.multiline && styles.multiline,
+                    contentStyle,
+                ]}
                 outlineStyle={styles.outline}
                 style={[{ backgroundColor }, style]}
                 render={
@@ -99,6 +104,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
     outline: { borderRadius: 8 },
+    // A margin, unlike padding, keeps scrolled text clear of the floating label.
+    multiline: { paddingTop: 0, paddingBottom: 0, marginVertical: 14 },
     supportingRow: {
         flexDirection: 'row',
         gap: 16,

@@ -29,7 +29,10 @@ export function RootNavigator(): ReactNode {
         <ThemeProvider value={navigationTheme}>
             <View style={[styles.fill, { backgroundColor: colors.background }]}>
                 <Stack screenOptions={{ headerShown: false, animation }}>
-                    <Stack.Protected guard={!arePermissionsRequired}>
+                    <Stack.Protected
+                        guard={!arePermissionsRequired}
+                        redirectTo="/permissions"
+                    >
                         <Stack.Screen name="(drawer)" />
                     </Stack.Protected>
                     <Stack.Screen name="permissions" />
