@@ -5,6 +5,8 @@ const UNCOVERED_HEIGHT_FRACTION = 0.25
 
 /** One candidate arrangement of a stamp. */
 export interface StampFit {
+    /** The number of earlier candidates, all of which overflowed. */
+    readonly overflowCount: number
     readonly scale: number
     readonly isWidened: boolean
     readonly isMapCompact: boolean
@@ -24,6 +26,7 @@ export function getStampFit(
         requestedScale - Math.max(overflowCount - 2, 0) * SCALE_DECREMENT
     const isExhausted = scale + SCALE_DECREMENT <= MIN_TEMPLATE_SCALE
     return {
+        overflowCount,
         scale: Math.max(scale, MIN_TEMPLATE_SCALE),
         isWidened: overflowCount >= 1,
         isMapCompact: overflowCount >= 2,

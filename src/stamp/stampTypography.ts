@@ -18,6 +18,7 @@ interface FontMetrics {
     /** Makes the font look as large as Inter at the same nominal size. */
     readonly sizeFactor: number
     readonly lineHeightRatio: number
+    readonly letterSpacingRatio?: number
 }
 
 const INTER = {
@@ -44,7 +45,9 @@ const FONT_METRICS: Record<StampFontFamily, FontMetrics> = {
     Orbitron_700Bold: {
         ...INTER,
         coveragePattern: ASCII_PATTERN,
-        sizeFactor: 0.88,
+        sizeFactor: 0.85,
+        // Its kerning would merge 1 and 7 into one shape.
+        letterSpacingRatio: 0.08,
     },
     PlayfairDisplay_700Bold: { ...INTER, sizeFactor: 1.1 },
 }
@@ -128,6 +131,7 @@ interface FontStyle {
     readonly fontWeight?: '400' | '700'
     readonly fontSize: number
     readonly lineHeight: number
+    readonly letterSpacing?: number
 }
 
 /** Selects the first of the template's font, Inter and the system font that covers `text`. */
@@ -156,7 +160,13 @@ export function getFontStyle(
             lineHeight: fontSize * SYSTEM_LINE_HEIGHT_RATIO,
         }
     }
-    const { sizeFactor, lineHeightRatio } = FONT_METRICS[fontFamily]
+    const { sizeFactor, lineHeightRatio, letterSpacingRatio } =
+        FONT_METRICS[fontFamily]
     const fontSize = Math.max(size * sizeFactor * options.unit, minFontSize)
-    return { fontFamily, fontSize, lineHeight: fontSize * lineHeightRatio }
+    return {
+        fontFamily,
+        fontSize,
+        lineHeight: fontSize * lineHeightRatio,
+        letterSpacing: letterSpacingRatio && fontSize * letterSpacingRatio,
+    }
 }

@@ -4,12 +4,12 @@ test('template picker', async ({ app, page }) => {
     test.slow()
     await app.open('/templates', { settings: { permanentNote: 'Site A' } })
     await page.getByText('Partly cloudy').last().waitFor()
-    await app.captureState('templates')
+    await app.captureState('templates/default')
 
     for (const name of ['Top left', 'Top right', 'Bottom']) {
         await page.getByRole('radio', { name }).click()
         await app.captureState(
-            `templates-weather-${name.toLowerCase().replace(' ', '-')}`,
+            `templates/weather-${name.toLowerCase().replace(' ', '-')}`,
         )
     }
     for (const name of [
@@ -22,7 +22,7 @@ test('template picker', async ({ app, page }) => {
         'Time',
     ]) {
         await page.getByRole('button', { name, exact: true }).click()
-        await app.captureState(`templates-${name.toLowerCase()}-off`)
+        await app.captureState(`templates/${name.toLowerCase()}-off`)
     }
 })
 
@@ -30,7 +30,7 @@ test('template picker without providers', async ({ app }) => {
     await app.open('/templates', {
         simulator: { providers: { configured: 'none' } },
     })
-    await app.captureState('templates-no-providers')
+    await app.captureState('templates/no-providers')
 })
 
 test('template picker over the latest photo', async ({ app, page }) => {
@@ -39,8 +39,8 @@ test('template picker over the latest photo', async ({ app, page }) => {
         settings: { templateLayout: { x: 0.5, y: 0.5, scale: 1.2 } },
     })
     await page.getByRole('radio', { name: 'Big Clock' }).click()
-    await app.captureState('templates-moved')
+    await app.captureState('templates/moved')
 
     await page.getByRole('button', { name: 'Reset position and size' }).click()
-    await app.captureState('templates-reset')
+    await app.captureState('templates/reset')
 })

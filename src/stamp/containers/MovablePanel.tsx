@@ -9,7 +9,7 @@ import { Spacer } from './Spacer'
 interface MovablePanelProps {
     /** In stamp units. A widened panel may use the photo's whole width instead. */
     readonly maxWidth: number
-    /** Makes a panel that shows a position as wide as `maxWidth`, rather than as wide as its content. */
+    /** Makes the panel as wide as `maxWidth`, rather than as wide as its content. */
     readonly isStretched?: boolean
     /** Slots that the layout shows outside this panel. */
     readonly externalSlots?: readonly SlotName[]
@@ -30,7 +30,7 @@ export function MovablePanel({
     children,
 }: MovablePanelProps): ReactNode {
     const stamp = useStamp()
-    const { content, direction, fit, margin, unit, onPanelLayout } = stamp
+    const { direction, fit, margin, unit, onPanelLayout } = stamp
     const { x, y } = stamp.layout
 
     if (!hasSlotExcept(stamp, ...externalSlots)) {
@@ -53,7 +53,7 @@ export function MovablePanel({
                 <View
                     testID="stamp-panel"
                     style={
-                        isStretched && content.coordinates !== null
+                        isStretched
                             ? { width: widthLimit }
                             : { maxWidth: widthLimit }
                     }

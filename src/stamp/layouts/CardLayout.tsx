@@ -19,7 +19,10 @@ export function CardLayout(): ReactNode {
     return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={95} isStretched>
+            <MovablePanel
+                maxWidth={95}
+                isStretched={content.coordinates !== null}
+            >
                 <PanelSurface>
                     <MapRow>
                         <LogoRow>

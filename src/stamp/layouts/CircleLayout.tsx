@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { MovablePanel } from '../containers/MovablePanel'
 import { hasFilledPanels, PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
-import { Row, TextColumn, WrappingRow } from '../primitives/flexContainers'
-import { hasSlot, hasSlotExcept } from '../slotPresence'
+import { TextColumn, WrappingRow } from '../primitives/flexContainers'
+import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoSlot } from '../slots/LogoSlot'
@@ -15,8 +15,8 @@ import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 
-/** How far the images reach into a filled panel, in stamp units. */
-const IMAGE_OVERLAP = 7
+/** How far the map reaches into a filled panel, in stamp units. */
+const MAP_OVERLAP = 7
 
 function CircleText(): ReactNode {
     const stamp = useStamp()
@@ -49,7 +49,14 @@ function CircleText(): ReactNode {
             </WrappingRow>
             <InlineWeatherSlot />
             <NotesSlot colorRole="accent" />
-            <RoundMapAttribution />
+            {hasSlot(stamp, 'map', 'logo') && (
+                <View style={{ paddingTop: 0.8 * unit }}>
+                    <WrappingRow>
+                        <LogoSlot />
+                        <RoundMapAttribution />
+                    </WrappingRow>
+                </View>
+            )}
         </TextColumn>
     )
 }
@@ -59,40 +66,31 @@ export function CircleLayout(): ReactNode {
     const stamp = useStamp()
     const { fit, unit } = stamp
     const mapSize = fit.isMapCompact ? 12 : 20
-    const hasText = hasSlotExcept(stamp, 'map', 'logo')
-    const isOverlapping =
-        hasText && hasFilledPanels(stamp) && hasSlot(stamp, 'map', 'logo')
-    const overlap = isOverlapping ? IMAGE_OVERLAP * unit : 0
+    const hasMap = hasSlot(stamp, 'map')
+    const overlap = hasMap && hasFilledPanels(stamp) ? MAP_OVERLAP * unit : 0
 
     return (
         <>
             <TopCorners />
-            <MovablePanel
-                maxWidth={88}
-                scrimTopInset={hasSlot(stamp, 'map') ? mapSize : 0}
-            >
+            <MovablePanel maxWidth={88} scrimTopInset={hasMap ? mapSize : 0}>
                 <View
                     style={[
-                        styles.images,
+                        styles.map,
                         { paddingBottom: unit, marginBottom: -overlap },
                     ]}
                 >
-                    <Row>
-                        <RoundMapSlot size={mapSize} />
-                        <LogoSlot />
-                    </Row>
+                    <RoundMapSlot size={mapSize} />
                 </View>
-                {hasText && (
-                    <PanelSurface>
-                        <View style={{ height: 0.6 * overlap }} />
-                        <CircleText />
-                    </PanelSurface>
-                )}
+
+                <PanelSurface>
+                    <View style={{ height: 0.6 * overlap }} />
+                    <CircleText />
+                </PanelSurface>
             </MovablePanel>
         </>
     )
 }
 
 const styles = StyleSheet.create({
-    images: { alignItems: 'center', zIndex: 1 },
+    map: { alignItems: 'center', zIndex: 1 },
 })

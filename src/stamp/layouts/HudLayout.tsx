@@ -36,7 +36,7 @@ export function HudLayout(): ReactNode {
             <TopCorners start={clock} />
             <MovablePanel
                 maxWidth={95}
-                isStretched
+                isStretched={hasSlot(stamp, 'map')}
                 externalSlots={['dateTime']}
             >
                 <PanelSurface>

@@ -3,7 +3,6 @@ import { MovablePanel } from '../containers/MovablePanel'
 import { PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { Row, TextColumn } from '../primitives/flexContainers'
-import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
 import { ImageColumn } from '../slots/ImageColumn'
@@ -22,7 +21,7 @@ export function PlainLayout(): ReactNode {
     return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={95} isStretched={hasSlot(stamp, 'map')}>
+            <MovablePanel maxWidth={95}>
                 <Row isSpread verticalAlignment="flex-end">
                     {isAtEnd && <ImageColumn alignment="flex-start" />}
                     <TextColumn alignment={isAtEnd ? 'flex-end' : 'flex-start'}>

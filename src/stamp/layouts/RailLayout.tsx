@@ -32,8 +32,9 @@ const FIELD_NAMES = [
 const RAIL_WIDTH = 34
 const MAP_SIZE = 29.2
 
-/** A fraction of the photo's width. */
-const WIDENED_RAIL_WIDTH = 0.6
+/** Added for each overflow, in stamp units. Gradual widening covers no more of the photo than necessary. */
+const WIDTH_INCREMENT = 8
+const MAX_WIDTH_FRACTION = 0.62
 
 function RailContent(): ReactNode {
     const stamp = useStamp()
@@ -84,14 +85,20 @@ export function RailLayout(): ReactNode {
             </>
         )
     }
-    const width = fit.isWidened
-        ? WIDENED_RAIL_WIDTH * stamp.width
-        : RAIL_WIDTH * unit
+    const width = Math.min(
+        (RAIL_WIDTH + fit.overflowCount * WIDTH_INCREMENT) * unit,
+        MAX_WIDTH_FRACTION * stamp.width,
+    )
     const isWeatherOnRail = getWeatherCorner(stamp) === 'flex-start'
 
     return (
         <View style={[styles.row, styles.photoArea]}>
-            <View style={styles.row}>
+            <View
+                style={[
+                    styles.row,
+                    !hasSlot(stamp, 'address') && styles.shortRail,
+                ]}
+            >
                 <Surface
                     isFullBleed
                     ornamentEdge="top"
@@ -119,6 +126,7 @@ export function RailLayout(): ReactNode {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     photoArea: { flexGrow: 1 },
+    shortRail: { alignSelf: 'flex-start' },
     images: {
         flexDirection: 'row',
         flexWrap: 'wrap',

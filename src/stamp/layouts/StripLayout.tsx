@@ -8,7 +8,7 @@ import { Row, TextColumn, WrappingRow } from '../primitives/flexContainers'
 import { hasSlot, hasSlotExcept } from '../slotPresence'
 import { AddressSlot } from '../slots/AddressSlot'
 import { CompassTape } from '../slots/CompassTape'
-import { StackedDateTimeSlot } from '../slots/dateTimeSlots'
+import { DateTimeSlot, StackedDateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoSlot } from '../slots/LogoSlot'
 import { MapSlot } from '../slots/MapSlot'
 import { AltitudeSlot, BearingSlot } from '../slots/measurementSlots'
@@ -17,14 +17,41 @@ import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 
+const TOP_SLOTS = ['bearing', 'position', 'altitude'] as const
+
+function BottomStripContent(): ReactNode {
+    const stamp = useStamp()
+
+    if (!hasSlotExcept(stamp, ...TOP_SLOTS, 'dateTime')) {
+        return (
+            <TextColumn alignment="center">
+                <DateTimeSlot variant="strong" />
+            </TextColumn>
+        )
+    }
+    return (
+        <Row>
+            <MapSlot size={18} />
+            <View style={styles.description}>
+                <NotesSlot />
+                <AddressSlot />
+                <InlineWeatherSlot />
+            </View>
+            <TextColumn alignment="flex-end">
+                <LogoSlot />
+                <StackedDateTimeSlot variant="strong" />
+            </TextColumn>
+        </Row>
+    )
+}
+
 /** Survey Strip: the compass tape and position along the top edge, the rest along the bottom edge. */
 export function StripLayout(): ReactNode {
     const stamp = useStamp()
-    const hasDescription = hasSlot(stamp, 'notes', 'address', 'inlineWeather')
 
     return (
         <>
-            {hasSlot(stamp, 'bearing', 'position', 'altitude') && (
+            {hasSlot(stamp, ...TOP_SLOTS) && (
                 <Surface
                     isFullBleed
                     padding="compact"
@@ -42,25 +69,10 @@ export function StripLayout(): ReactNode {
             )}
             <TopCorners />
             <Spacer />
-            {hasSlotExcept(stamp, 'bearing', 'position', 'altitude') && (
+            {hasSlotExcept(stamp, ...TOP_SLOTS) && (
                 <View>
                     <Surface isFullBleed ornamentEdge="top">
-                        <Row>
-                            <MapSlot size={18} />
-                            {hasDescription && (
-                                <View style={styles.description}>
-                                    <NotesSlot />
-                                    <AddressSlot />
-                                    <InlineWeatherSlot />
-                                </View>
-                            )}
-                            <View style={!hasDescription && styles.description}>
-                                <TextColumn alignment="flex-end">
-                                    <LogoSlot />
-                                    <StackedDateTimeSlot variant="strong" />
-                                </TextColumn>
-                            </View>
-                        </Row>
+                        <BottomStripContent />
                     </Surface>
                     <PanelOutline />
                 </View>

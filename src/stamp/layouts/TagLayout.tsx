@@ -16,12 +16,17 @@ import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 
-/** Inspection Tag: the notes as a heading, with the measurements under a dashed line. */
+/** Inspection Tag: the notes, or else the time, as a heading, with the measurements under a dashed line. */
 export function TagLayout(): ReactNode {
     const stamp = useStamp()
+    const hasNotes = hasSlot(stamp, 'notes')
+    const headingSlots = [
+        hasNotes ? 'notes' : 'dateTime',
+        'address',
+        'logo',
+    ] as const
     const hasBothSections =
-        hasSlot(stamp, 'notes', 'address', 'logo') &&
-        hasSlotExcept(stamp, 'notes', 'address', 'logo')
+        hasSlot(stamp, ...headingSlots) && hasSlotExcept(stamp, ...headingSlots)
 
     return (
         <>
@@ -29,7 +34,11 @@ export function TagLayout(): ReactNode {
             <MovablePanel maxWidth={hasSlot(stamp, 'map') ? 78 : 64}>
                 <PanelSurface>
                     <LogoRow>
-                        <NotesSlot variant="headline" />
+                        {hasNotes ? (
+                            <NotesSlot variant="headline" />
+                        ) : (
+                            <DateTimeSlot variant="title" />
+                        )}
                         <AddressSlot colorRole="muted" />
                     </LogoRow>
                     {hasBothSections && (
@@ -40,7 +49,7 @@ export function TagLayout(): ReactNode {
                     <Row isSpread>
                         <TextColumn>
                             <PositionSlot />
-                            <DateTimeSlot />
+                            {hasNotes && <DateTimeSlot />}
                             <AltitudeAndBearingRow />
                             <InlineWeatherSlot />
                         </TextColumn>

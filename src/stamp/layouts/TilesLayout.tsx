@@ -24,13 +24,15 @@ export function TilesLayout(): ReactNode {
     return (
         <>
             <TopCorners />
-            <MovablePanel maxWidth={95} isStretched>
+            <MovablePanel maxWidth={95} isStretched={fields.length > 0}>
                 <View style={{ gap }}>
                     {fields.length > 0 && (
                         <View style={[styles.row, { gap }]}>
-                            <View style={styles.map}>
-                                <MapSlot size={21.5} />
-                            </View>
+                            {hasSlot(stamp, 'map') && (
+                                <View style={styles.map}>
+                                    <MapSlot size={19.6} />
+                                </View>
+                            )}
                             <View style={[styles.tiles, { gap }]}>
                                 {fields.map(({ iconName, label, value }) => (
                                     <Surface

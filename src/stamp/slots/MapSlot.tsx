@@ -148,15 +148,10 @@ export function RoundMapAttribution(): ReactNode {
         return null
     }
     return (
-        <View style={{ paddingTop: 0.8 * unit }}>
-            <Row gap={1}>
-                <MapboxLogo height={2.6 * unit} color={palette.text} />
-                <Attribution
-                    color={palette.muted}
-                    size={MAX_ATTRIBUTION_SIZE}
-                />
-            </Row>
-        </View>
+        <Row gap={1}>
+            <MapboxLogo height={2.6 * unit} color={palette.text} />
+            <Attribution color={palette.muted} size={MAX_ATTRIBUTION_SIZE} />
+        </Row>
     )
 }
 
