@@ -68,6 +68,7 @@ export async function renderApp({
     now = TEST_TIMESTAMP,
     isFirstLaunch = false,
     seedData,
+    overrides,
     ...options
 }: RenderAppOptions = {}) {
     jest.useRealTimers()
@@ -90,7 +91,7 @@ export async function renderApp({
         ...services,
         viewCapturer,
         DateTimePicker,
-        ...options.overrides,
+        ...overrides,
     })
 
     const view = await renderRouter('src/app', {

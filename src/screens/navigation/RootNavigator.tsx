@@ -31,7 +31,7 @@ export function RootNavigator(): ReactNode {
                 <Stack screenOptions={{ headerShown: false, animation }}>
                     <Stack.Protected
                         guard={!arePermissionsRequired}
-                        redirectTo="/permissions"
+                        redirectTo="permissions"
                     >
                         <Stack.Screen name="(drawer)" />
                     </Stack.Protected>
