@@ -56,3 +56,8 @@ export function getJournalEntryPath(photoId: string): string {
 export function getRollbackPath(photoId: string): string {
     return `${JOURNAL_DIRECTORY}/${photoId}.jpg`
 }
+
+/** Exists while a stamp is being drawn. Holds the number of attempts that have started but not ended. */
+export function getAttemptCountPath(photoId: string): string {
+    return `${JOURNAL_DIRECTORY}/${photoId}.attempts`
+}

@@ -1,5 +1,6 @@
 import { getProjectDirectoryName } from '../../domain/fileNames'
 import { hasStampedFile, type Photo } from '../../domain/photo'
+import type { TaskControls } from '../../domain/progress'
 import { getStampedPath } from '../../domain/storagePaths'
 import type { Dependencies } from '../dependencies'
 import { runFileTransaction } from '../storage/fileTransaction'
@@ -52,6 +53,7 @@ export async function movePhotosToProject(
     dependencies: Dependencies,
     photoIds: readonly string[],
     projectName: string | null,
+    controls?: TaskControls,
 ): Promise<void> {
     const { photoQueue, photoStore } = dependencies
     const directoryName = getProjectDirectoryName(projectName)
@@ -62,7 +64,14 @@ export async function movePhotosToProject(
             isInProjectDirectory(photo),
     )
 
-    for (const { id } of photosToRelocate) {
+    for (const [index, { id }] of photosToRelocate.entries()) {
+        if (controls?.signal.aborted) {
+            return
+        }
+        controls?.onProgress({
+            completedCount: index,
+            totalCount: photosToRelocate.length,
+        })
         await photoQueue.add(
             () =>
                 relocatePhoto(dependencies, id, { projectName, directoryName }),

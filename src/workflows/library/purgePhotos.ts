@@ -3,6 +3,7 @@ import { hasStampedFile, type Photo } from '../../domain/photo'
 import { selectDeletedPhotos } from '../../domain/photoLibrary'
 import { getDaysRemaining } from '../../domain/recycleBin'
 import {
+    getAttemptCountPath,
     getMapImagePath,
     getMarkupPath,
     getOriginalPath,
@@ -24,6 +25,7 @@ function deletePhotoFiles(fileSystem: FileSystem, photo: Photo): void {
     fileSystem.deleteFile(getOriginalPath(photo.id))
     fileSystem.deleteFile(getThumbnailPath(photo))
     fileSystem.deleteFile(getMapImagePath(photo.id))
+    fileSystem.deleteFile(getAttemptCountPath(photo.id))
     deleteJsonFile(fileSystem, getMarkupPath(photo.id))
 }
 

@@ -1,6 +1,11 @@
+import { serializeValue } from '../../db/format'
+import { readJsonFile } from '../../db/jsonFile'
 import { readJpegSize } from '../../domain/jpeg'
 import type { Photo, PixelSize } from '../../domain/photo'
+import { CountSchema } from '../../domain/schemaPrimitives'
+import { getAttemptCountPath } from '../../domain/storagePaths'
 import { loadTranslator } from '../../i18n/i18n'
+import type { FileSystem } from '../../services/fileSystem'
 import type { RenderRequest } from '../../stores/renderJobStore'
 import type { Dependencies } from '../dependencies'
 import { readMarkup } from '../library/readMarkup'
@@ -9,6 +14,8 @@ import { runWithTemporaryJpeg } from '../storage/temporaryFiles'
 const MAX_LONG_SIDE = 4096
 /** A quarter of the memory, for a device on which the full size fails. */
 const RETRY_LONG_SIDE = 2048
+/** iOS reports memory exhaustion by killing the app, which would otherwise repeat at each start. */
+const MAX_FULL_SIZE_KILL_COUNT = 2
 /** Layout rounds the size to the device's pixel grid. */
 const SIZE_TOLERANCE_PIXELS = 1
 
@@ -48,28 +55,58 @@ async function captureStamp(
     })
 }
 
+async function captureWithRetry(
+    dependencies: Dependencies,
+    request: Omit<RenderRequest, 'size'>,
+    maxLongSide: number,
+): Promise<Uint8Array> {
+    const captureAtSize = (longSide: number): Promise<Uint8Array> =>
+        captureStamp(dependencies, {
+            ...request,
+            size: limitSize(request.photo, longSide),
+        })
+    try {
+        return await captureAtSize(maxLongSide)
+    } catch (error) {
+        dependencies.logger.logError(error)
+        return captureAtSize(RETRY_LONG_SIDE)
+    }
+}
+
+/** An image that fails to load would fail every render of the photo. */
+function omitMissingImages(fileSystem: FileSystem, photo: Photo): Photo {
+    const filterPath = (path: string | null): string | null =>
+        path !== null && fileSystem.hasFile(path) ? path : null
+    return {
+        ...photo,
+        mapImagePath: filterPath(photo.mapImagePath),
+        logoPath: filterPath(photo.logoPath),
+    }
+}
+
 /** Draws the original, the markup and the stamp of `photo`. The result has no EXIF yet. */
 export async function drawStampedJpeg(
     dependencies: Dependencies,
     photo: Photo,
 ): Promise<Uint8Array> {
-    const { i18n, logger } = dependencies
-    const t = await loadTranslator(i18n, photo.stampSettings.language)
-    const markup = photo.hasMarkup
-        ? await readMarkup(dependencies, photo.id)
-        : null
-    const captureAtSize = (maxLongSide: number): Promise<Uint8Array> =>
-        captureStamp(dependencies, {
-            photo,
-            markup,
-            t,
-            size: limitSize(photo, maxLongSide),
-        })
+    const { fileSystem, i18n } = dependencies
+    const request = {
+        photo: omitMissingImages(fileSystem, photo),
+        markup: photo.hasMarkup
+            ? await readMarkup(dependencies, photo.id)
+            : null,
+        t: await loadTranslator(i18n, photo.stampSettings.language),
+    }
 
+    const countPath = getAttemptCountPath(photo.id)
+    const killCount =
+        (await readJsonFile(fileSystem, countPath, CountSchema)) ?? 0
+    const maxLongSide =
+        killCount < MAX_FULL_SIZE_KILL_COUNT ? MAX_LONG_SIDE : RETRY_LONG_SIDE
     try {
-        return await captureAtSize(MAX_LONG_SIDE)
-    } catch (error) {
-        logger.logError(error)
-        return captureAtSize(RETRY_LONG_SIDE)
+        await fileSystem.writeFile(countPath, serializeValue(killCount + 1))
+        return await captureWithRetry(dependencies, request, maxLongSide)
+    } finally {
+        fileSystem.deleteFile(countPath)
     }
 }
