@@ -44,16 +44,11 @@ export interface StampContent {
     readonly notes: readonly string[]
 }
 
-function buildWeather(
-    { weather, stampSettings, location, edits }: CaptureSnapshot,
-    t: TFunction,
-): StampContent['weather'] {
-    if (!stampSettings.showWeather || !stampSettings.showLocation) {
-        return null
-    }
-    if (weather) {
-        return formatWeatherParts(weather, stampSettings.units, t)
-    }
+/** Weather is never added retroactively, so a scan marks it as unavailable. */
+function describeMissingWeather({
+    location,
+    edits,
+}: CaptureSnapshot): 'unavailable' | null {
     const wasScanned = edits.some((edit) => edit.type === 'scan')
     return location && wasScanned ? 'unavailable' : null
 }
@@ -94,6 +89,9 @@ export function buildStampContent(
     const visibleLocation = getVisibleLocation(snapshot)
     const accuracyM = visibleLocation?.accuracyM ?? null
     const altitude = location && formatAltitude(location, stampSettings, t)
+    const weather = snapshot.weather
+        ? formatWeatherParts(snapshot.weather, units, t)
+        : describeMissingWeather(snapshot)
 
     return {
         mapImagePath: visibleLocation && showMap ? snapshot.mapImagePath : null,
@@ -107,7 +105,7 @@ export function buildStampContent(
             location?.isMocked === true && (showLocation || altitude !== null),
         altitude,
         bearing: showBearing && bearing ? formatBearing(bearing, t) : null,
-        weather: buildWeather(snapshot, t),
+        weather: showLocation && stampSettings.showWeather ? weather : null,
         ...buildDateAndTime(snapshot),
         notes: [snapshot.permanentNote, snapshot.dynamicNote]
             .map((note) => note.trim())

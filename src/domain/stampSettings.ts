@@ -30,7 +30,6 @@ export const StampSettingsSchema = v.object({
 /** The settings that a stamp depends on, copied into each photo at the shutter. */
 export type StampSettings = v.InferOutput<typeof StampSettingsSchema>
 export type CoordinateFormat = StampSettings['coordFormat']
-export type AltitudeMode = StampSettings['altitudeMode']
 export type UnitSystem = StampSettings['units']
 export type HourCycle = StampSettings['hourCycle']
 export type WeatherLayout = StampSettings['weatherLayout']

@@ -15,6 +15,7 @@ describe('getFontStyle', () => {
         ['condensed', 'Насос 3', 'Inter_600SemiBold'],
         ['serif', 'Насос 3', 'PlayfairDisplay_700Bold'],
         ['serif', 'Pump विहीर', undefined],
+        ['serif', 'UTC+5', 'Inter_600SemiBold'],
         ['mono', 'مضخة', undefined],
         ['sans', 'Done 👍', undefined],
     ] as const)('sets the %s title "%s" in %s', (typeface, text, expected) => {

@@ -49,7 +49,14 @@ const FONT_METRICS: Record<StampFontFamily, FontMetrics> = {
         // Its kerning would merge 1 and 7 into one shape.
         letterSpacingRatio: 0.08,
     },
-    PlayfairDisplay_700Bold: { ...INTER, sizeFactor: 1.1 },
+    PlayfairDisplay_700Bold: {
+        ...INTER,
+        // Its plus sign is a hairline that reads as a dot, which would obscure a UTC offset.
+        coveragePattern: new RegExp(
+            `^(?=[^+]*$)${LATIN_CYRILLIC_PATTERN.source}`,
+        ),
+        sizeFactor: 1.1,
+    },
 }
 
 type FontRole = 'regular' | 'strong' | 'heading' | 'clock'

@@ -61,6 +61,7 @@ for (const orientation of ORIENTATIONS) {
                 language,
             })
 
+            await expect(sheet.getByTestId('stamp-overlay')).toHaveCount(36)
             expect
                 .soft(await sheet.evaluate(findLayoutFaults), language)
                 .toEqual([])

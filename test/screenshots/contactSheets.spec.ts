@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test'
 import { basename, extname } from 'node:path'
 import { STAMP_CASES } from '../../dev/contactSheet/stampCases'
 import {
@@ -5,13 +6,21 @@ import {
     ORIENTATIONS,
     selectSheet,
 } from '../browser/contactSheet'
-import { test } from '../browser/fixtures'
+import { expect, test } from '../browser/fixtures'
 
 const OUTPUT_DIRECTORY = 'screenshots/contact-sheets'
 const REVIEW_LANGUAGES = ['ar', 'ta', 'ml', 'de', 'zh'] as const
 
 /** Comma-separated image files. Each gets an additional sheet. */
 const photoPaths = process.env.CONTACT_SHEET_PHOTOS?.split(',') ?? []
+
+async function saveSheet(sheet: Locator, name: string) {
+    await expect(sheet.getByTestId('stamp-overlay')).toHaveCount(36)
+    await sheet.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}.jpg`,
+        quality: 92,
+    })
+}
 
 test.use({ deviceScaleFactor: 1, isMobile: false })
 
@@ -22,10 +31,7 @@ for (const orientation of ORIENTATIONS) {
         test.slow()
         for (const caseName of Object.keys(STAMP_CASES)) {
             const sheet = await selectSheet(page, { caseName, orientation })
-            await sheet.screenshot({
-                path: `${OUTPUT_DIRECTORY}/${caseName}-${orientation}.jpg`,
-                quality: 92,
-            })
+            await saveSheet(sheet, `${caseName}-${orientation}`)
         }
     })
 }
@@ -36,10 +42,7 @@ test('contact sheets in other languages', async ({ page }) => {
             caseName: 'weather-top-right',
             language,
         })
-        await sheet.screenshot({
-            path: `${OUTPUT_DIRECTORY}/language-${language}.jpg`,
-            quality: 92,
-        })
+        await saveSheet(sheet, `language-${language}`)
     }
 })
 
@@ -48,9 +51,6 @@ for (const photoPath of photoPaths) {
         await page.getByLabel('Photo').setInputFiles(photoPath)
         const sheet = await selectSheet(page, { caseName: 'full' })
         const name = basename(photoPath, extname(photoPath))
-        await sheet.screenshot({
-            path: `${OUTPUT_DIRECTORY}/photo-${name}.jpg`,
-            quality: 92,
-        })
+        await saveSheet(sheet, `photo-${name}`)
     })
 }

@@ -1,9 +1,11 @@
-import { test } from '../browser/fixtures'
+import { expect, test } from '../browser/fixtures'
 
 test('template picker', async ({ app, page }) => {
     test.slow()
     await app.open('/templates', { settings: { permanentNote: 'Site A' } })
-    await page.getByText('Partly cloudy').last().waitFor()
+    await expect(page.getByTestId('template-grid')).toContainText(
+        'Bridge Street',
+    )
     await app.captureState('templates/default')
 
     for (const name of ['Top left', 'Top right', 'Bottom']) {
@@ -26,10 +28,11 @@ test('template picker', async ({ app, page }) => {
     }
 })
 
-test('template picker without providers', async ({ app }) => {
+test('template picker without providers', async ({ app, page }) => {
     await app.open('/templates', {
         simulator: { providers: { configured: 'none' } },
     })
+    await expect(page.getByTestId('template-grid')).toContainText('51.500700')
     await app.captureState('templates/no-providers')
 })
 
@@ -42,5 +45,6 @@ test('template picker over the latest photo', async ({ app, page }) => {
     await app.captureState('templates/moved')
 
     await page.getByRole('button', { name: 'Reset position and size' }).click()
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
     await app.captureState('templates/reset')
 })

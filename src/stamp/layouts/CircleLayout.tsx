@@ -6,7 +6,7 @@ import { TopCorners } from '../containers/TopCorners'
 import { TextColumn, WrappingRow } from '../primitives/flexContainers'
 import { hasSlot } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
-import { DateTimeSlot } from '../slots/dateTimeSlots'
+import { DateTimeSlot, StackedDateTimeSlot } from '../slots/dateTimeSlots'
 import { LogoSlot } from '../slots/LogoSlot'
 import { RoundMapAttribution, RoundMapSlot } from '../slots/MapSlot'
 import { AltitudeSlot, BearingSlot } from '../slots/measurementSlots'
@@ -34,7 +34,7 @@ function CircleText(): ReactNode {
             {hasAddress ? (
                 <AddressHeadingSlot variant="headline" />
             ) : (
-                <DateTimeSlot variant="title" />
+                <StackedDateTimeSlot variant="headline" />
             )}
             {hasSlot(stamp, 'address', 'dateTime') && (
                 <View style={ruleStyle} />

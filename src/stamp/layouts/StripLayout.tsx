@@ -5,10 +5,11 @@ import { Spacer } from '../containers/Spacer'
 import { Surface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { Row, TextColumn, WrappingRow } from '../primitives/flexContainers'
-import { hasSlot, hasSlotExcept } from '../slotPresence'
+import { hasSlot } from '../slotPresence'
 import { AddressSlot } from '../slots/AddressSlot'
 import { CompassTape } from '../slots/CompassTape'
 import { DateTimeSlot, StackedDateTimeSlot } from '../slots/dateTimeSlots'
+import { ImageColumn } from '../slots/ImageColumn'
 import { LogoSlot } from '../slots/LogoSlot'
 import { MapSlot } from '../slots/MapSlot'
 import { AltitudeSlot, BearingSlot } from '../slots/measurementSlots'
@@ -17,31 +18,41 @@ import { PositionSlot } from '../slots/PositionSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 
-const TOP_SLOTS = ['bearing', 'position', 'altitude'] as const
-
-function BottomStripContent(): ReactNode {
+function BottomStrip(): ReactNode {
     const stamp = useStamp()
 
-    if (!hasSlotExcept(stamp, ...TOP_SLOTS, 'dateTime')) {
+    // Without a description, a strip as tall as the map would be mostly empty.
+    if (!hasSlot(stamp, 'notes', 'address', 'inlineWeather')) {
         return (
-            <TextColumn alignment="center">
-                <DateTimeSlot variant="strong" />
-            </TextColumn>
+            <>
+                <View style={{ padding: stamp.margin }}>
+                    <ImageColumn alignment="flex-start" />
+                </View>
+                {hasSlot(stamp, 'dateTime') && (
+                    <Surface isFullBleed padding="compact" ornamentEdge="top">
+                        <TextColumn alignment="center">
+                            <DateTimeSlot variant="strong" />
+                        </TextColumn>
+                    </Surface>
+                )}
+            </>
         )
     }
     return (
-        <Row>
-            <MapSlot size={18} />
-            <View style={styles.description}>
-                <NotesSlot />
-                <AddressSlot />
-                <InlineWeatherSlot />
-            </View>
-            <TextColumn alignment="flex-end">
-                <LogoSlot />
-                <StackedDateTimeSlot variant="strong" />
-            </TextColumn>
-        </Row>
+        <Surface isFullBleed ornamentEdge="top">
+            <Row>
+                <MapSlot size={18} />
+                <View style={styles.description}>
+                    <NotesSlot />
+                    <AddressSlot />
+                    <InlineWeatherSlot />
+                </View>
+                <TextColumn alignment="flex-end">
+                    <LogoSlot />
+                    <StackedDateTimeSlot variant="strong" />
+                </TextColumn>
+            </Row>
+        </Surface>
     )
 }
 
@@ -51,7 +62,7 @@ export function StripLayout(): ReactNode {
 
     return (
         <>
-            {hasSlot(stamp, ...TOP_SLOTS) && (
+            {hasSlot(stamp, 'bearing', 'position', 'altitude') && (
                 <Surface
                     isFullBleed
                     padding="compact"
@@ -69,14 +80,10 @@ export function StripLayout(): ReactNode {
             )}
             <TopCorners />
             <Spacer />
-            {hasSlotExcept(stamp, ...TOP_SLOTS) && (
-                <View>
-                    <Surface isFullBleed ornamentEdge="top">
-                        <BottomStripContent />
-                    </Surface>
-                    <PanelOutline />
-                </View>
-            )}
+            <View>
+                <BottomStrip />
+                <PanelOutline />
+            </View>
         </>
     )
 }

@@ -72,10 +72,9 @@ export function StampText({
 }
 
 const styles = StyleSheet.create({
-    // Contextual alternates would redraw typed characters, such as `->` as an arrow.
     text: {
         flexShrink: 1,
         maxWidth: '100%',
-        fontVariant: ['lining-nums', 'no-contextual'],
+        fontVariant: ['lining-nums'],
     },
 })

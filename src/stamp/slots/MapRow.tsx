@@ -13,7 +13,7 @@ export function MapRow({ children }: MapRowProps): ReactNode {
     const { content } = useStamp()
 
     if (content.mapImagePath === null) {
-        return children
+        return <View>{children}</View>
     }
     return (
         <Row>
