@@ -6,6 +6,7 @@ import { getStampedPath } from '../src/domain/storagePaths'
 import type { RenderJob } from '../src/stores/renderJobStore'
 import { capturePhoto } from '../src/workflows/capture/capturePhoto'
 import { runStartupMaintenance } from '../src/workflows/startup'
+import { buildLocation, buildPhoto } from './builders'
 import { buildFix } from './buildFix'
 import {
     createTestDependencies,
@@ -120,4 +121,19 @@ export function listStampedPaths({ services }: Pipeline): string[] {
     return services.fileSystem
         .listAllPaths()
         .filter((path) => path.startsWith('Photos/'))
+}
+
+/** Each photo has its own position, so none shares a request. */
+export function startWithPendingPhotos(photoCount: number) {
+    const photos = Array.from({ length: photoCount }, (_, index) =>
+        buildPhoto({
+            status: 'pending_sync',
+            location: buildLocation({ lat: index }),
+        }),
+    )
+    return startPipeline({ photos })
+}
+
+export function getScanState({ dependencies }: Pipeline) {
+    return dependencies.syncScanStore.getState()
 }

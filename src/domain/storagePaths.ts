@@ -5,10 +5,10 @@ export const REPORTS_DIRECTORY = 'Reports'
 
 const INTERNAL_DIRECTORY = '.internal'
 export const ORIGINALS_DIRECTORY = `${INTERNAL_DIRECTORY}/originals`
-export const THUMBNAILS_DIRECTORY = `${INTERNAL_DIRECTORY}/thumbnails`
-export const MAPS_DIRECTORY = `${INTERNAL_DIRECTORY}/maps`
+const THUMBNAILS_DIRECTORY = `${INTERNAL_DIRECTORY}/thumbnails`
+const MAPS_DIRECTORY = `${INTERNAL_DIRECTORY}/maps`
 export const SIDECARS_DIRECTORY = `${INTERNAL_DIRECTORY}/records`
-export const MARKUP_DIRECTORY = `${INTERNAL_DIRECTORY}/markup`
+const MARKUP_DIRECTORY = `${INTERNAL_DIRECTORY}/markup`
 export const LOGOS_DIRECTORY = `${INTERNAL_DIRECTORY}/logos`
 export const JOURNAL_DIRECTORY = `${INTERNAL_DIRECTORY}/journal`
 /** Deleted at each start, so it never holds the only copy of a file. */

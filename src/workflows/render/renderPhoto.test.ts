@@ -6,7 +6,6 @@ import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
 import { decodeFakeJpeg, encodeFakeJpeg } from '../../../test/fakes/fakeJpeg'
 import {
     captureAndRender,
-    captureOffline,
     getStoredPhoto,
     listStampedPaths,
     readStampedImage,

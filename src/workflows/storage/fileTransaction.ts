@@ -1,6 +1,11 @@
 import { serializeValue } from '../../db/format'
 import { readJsonFile } from '../../db/jsonFile'
-import { hasStampedFile, PhotoSchema, type Photo } from '../../domain/photo'
+import {
+    canRestamp,
+    hasStampedFile,
+    PhotoSchema,
+    type Photo,
+} from '../../domain/photo'
 import {
     getJournalEntryPath,
     getOriginalPath,
@@ -77,6 +82,22 @@ async function restoreMissingRecord(
     }
 }
 
+/** No file changes before its entry is complete, but a power loss can damage the entry afterwards. */
+async function discardUnreadableEntry(
+    { fileSystem, photoStore, recoveryStore }: Dependencies,
+    photoId: string,
+): Promise<void> {
+    const [stored] = await photoStore.loadPhotos([photoId])
+    if (!stored && fileSystem.hasFile(getOriginalPath(photoId))) {
+        await recoveryStore.updateState({ hasScannedFiles: false })
+    }
+    // The original can reproduce this file, and it would block the next render.
+    if (stored && canRestamp(stored)) {
+        fileSystem.deleteFile(getRollbackPath(photoId))
+    }
+    fileSystem.deleteFile(getJournalEntryPath(photoId))
+}
+
 /** Makes the files of an interrupted transaction agree with the stored record. Idempotent. */
 export async function resolveJournalEntry(
     dependencies: Dependencies,
@@ -89,8 +110,7 @@ export async function resolveJournalEntry(
     }
     const intended = await readJsonFile(fileSystem, entryPath, PhotoSchema)
     if (!intended) {
-        // No file changes before the entry is complete.
-        fileSystem.deleteFile(entryPath)
+        await discardUnreadableEntry(dependencies, photoId)
         return
     }
 

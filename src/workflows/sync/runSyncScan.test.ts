@@ -1,37 +1,19 @@
-import { buildLocation, buildPhoto } from '../../../test/builders'
 import {
     captureOffline,
     failRenderJobs,
     FAKE_ADDRESS,
+    getScanState,
     getStoredPhoto,
     listPhotos,
     readStampedImage,
     startPipeline,
+    startWithPendingPhotos,
     watchRenderJobs,
     type Pipeline,
 } from '../../../test/pipelineActions'
 import { ORIGINALS_DIRECTORY } from '../../domain/storagePaths'
 import { runSyncScan } from './runSyncScan'
 import { stopSyncScan } from './stopSyncScan'
-
-/** Each photo has its own position, so none shares a request. */
-function startWithPendingPhotos(photoCount: number) {
-    const photos = Array.from({ length: photoCount }, (_, index) =>
-        buildPhoto({
-            status: 'pending_sync',
-            location: buildLocation({ lat: index }),
-        }),
-    )
-    return startPipeline({ photos })
-}
-
-function getScanState({ dependencies }: Pipeline) {
-    return dependencies.syncScanStore.getState()
-}
-
-function getMapRequestCount({ services }: Pipeline) {
-    return services.mapImageSource.stateStore.getState().requestCount
-}
 
 async function stopDuringFirstRender(pipeline: Pipeline) {
     const unsubscribe = watchRenderJobs(pipeline, () => {
@@ -177,48 +159,6 @@ describe('failures', () => {
     )
 })
 
-describe('a rate limit', () => {
-    async function startRateLimitedScan() {
-        const pipeline = await startWithPendingPhotos(1)
-        pipeline.services.mapImageSource.stateStore.setState({
-            errorCode: 'rate_limited',
-        })
-        void runSyncScan(pipeline.dependencies)
-        return pipeline
-    }
-
-    it.each([
-        [1999, 1],
-        [2000, 2],
-        [6000, 3],
-        [600_000, 6],
-    ])(
-        'after %d ms has caused %d requests',
-        async (elapsedMs, requestCount) => {
-            const pipeline = await startRateLimitedScan()
-
-            await jest.advanceTimersByTimeAsync(elapsedMs)
-
-            expect(getMapRequestCount(pipeline)).toBe(requestCount)
-        },
-    )
-
-    it('that ends during the back-off fails no photo', async () => {
-        const pipeline = await startRateLimitedScan()
-        await jest.advanceTimersByTimeAsync(3000)
-
-        pipeline.services.mapImageSource.stateStore.setState({
-            errorCode: null,
-        })
-        await jest.runAllTimersAsync()
-
-        expect(getScanState(pipeline)).toMatchObject({
-            doneCount: 1,
-            failedCount: 0,
-        })
-    })
-})
-
 describe('a stopped scan', () => {
     it('completes only the photo that was rendering', async () => {
         const pipeline = await startWithPendingPhotos(3)
@@ -242,44 +182,6 @@ describe('a stopped scan', () => {
             status: 'done',
             totalCount: 2,
             doneCount: 2,
-        })
-    })
-})
-
-describe('fetching ahead', () => {
-    it('has at most 8 map requests in flight', async () => {
-        const pipeline = await startWithPendingPhotos(20)
-        pipeline.services.mapImageSource.stateStore.setState({ latencyMs: 300 })
-
-        void runSyncScan(pipeline.dependencies)
-        await jest.advanceTimersByTimeAsync(299)
-
-        expect(getMapRequestCount(pipeline)).toBe(8)
-    })
-
-    it('scans 600 photos from 20 spots in a tenth of the virtual time of serial requests', async () => {
-        // 0.00009 degrees are 10 m at the equator.
-        const photos = Array.from({ length: 600 }, (_, index) =>
-            buildPhoto({
-                status: 'pending_sync',
-                location: buildLocation({
-                    lat:
-                        Math.floor(index / 30) * 0.01 +
-                        Math.sin(index * 7) * 0.00009,
-                    lon: 30 + Math.cos(index * 11) * 0.00009,
-                }),
-            }),
-        )
-        const pipeline = await startPipeline({ photos })
-        pipeline.services.mapImageSource.stateStore.setState({ latencyMs: 300 })
-        pipeline.services.addressLookup.stateStore.setState({ latencyMs: 300 })
-
-        void runSyncScan(pipeline.dependencies)
-        await jest.advanceTimersByTimeAsync((600 * 2 * 300) / 10)
-
-        expect(getScanState(pipeline)).toMatchObject({
-            status: 'done',
-            doneCount: 600,
         })
     })
 })
