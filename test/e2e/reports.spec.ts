@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process'
 import { getStampedPath } from '../../src/domain/storagePaths'
+import { readPdfPages } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
 import { SMALL_PHONE } from '../browser/phones'
 import { readPixelColors } from '../browser/readPixelColors'
@@ -31,9 +31,7 @@ test('prints two imports under their assigned date, 3 March', async ({
         getButton(page, 'Export PDF').click(),
     )
 
-    const text = execFileSync('pdftotext', ['-layout', pdf.path, '-'], {
-        encoding: 'utf8',
-    })
+    const text = readPdfPages(pdf.path).join('')
     expect(text).toMatch(
         /Tuesday,? 3 March 2026[^]*orientation_1[^]*orientation_6/,
     )

@@ -9,6 +9,7 @@ test('markup editor', async ({ page, app }) => {
     await expect(getButton(page, 'Save')).toBeDisabled()
     await app.captureState('markup/empty')
 
+    await selectOption('White')
     await drawOnCanvas(page, [
         { x: 0.2, y: 0.16 },
         { x: 0.38, y: 0.32 },
@@ -17,7 +18,7 @@ test('markup editor', async ({ page, app }) => {
     await selectOption('Yellow')
     await drawOnCanvas(page, [{ x: 0.52, y: 0.44 }])
     await selectOption('Pen')
-    await selectOption('Blue')
+    await selectOption('Green')
     await drawOnCanvas(
         page,
         Array.from({ length: 16 }, (_, index) => ({

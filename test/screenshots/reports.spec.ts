@@ -37,7 +37,7 @@ test('empty reports and imports', async ({ page, app }) => {
     await app.captureState('report-builder/import-failed')
 
     await getButton(page, 'OK').click()
-    await app.pickFiles(['dev/scenes/bridge.jpg', 'dev/scenes/valve.jpg'], () =>
+    await app.pickFiles(['dev/scenes/mast.jpg', 'dev/scenes/pylon.jpg'], () =>
         getButton(page, 'Import from gallery').click(),
     )
     await expect(page.getByText('2 photos imported')).toBeVisible()
@@ -45,8 +45,8 @@ test('empty reports and imports', async ({ page, app }) => {
     await app.captureState('report-builder/undated')
 
     await getButton(page, 'Select photos').click()
-    await page.getByRole('checkbox', { name: 'bridge' }).click()
-    await page.getByRole('checkbox', { name: 'valve' }).click()
+    await page.getByRole('checkbox', { name: 'mast' }).click()
+    await page.getByRole('checkbox', { name: 'pylon' }).click()
     await app.captureState('report-builder/selection')
 })
 

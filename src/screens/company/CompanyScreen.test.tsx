@@ -31,7 +31,7 @@ async function renderWithLogo() {
     })
     await pickLogo(app, 'first logo')
     await app.user.press(
-        screen.getByRole('switch', { name: /Logo on the stamp/ }),
+        screen.getByRole('switch', { name: 'Logo on the stamp' }),
     )
     return app
 }
@@ -60,7 +60,7 @@ describe('CompanyScreen', () => {
     it('saves the company name', async () => {
         const { user, dependencies } = await renderApp({ route: '/company' })
 
-        await pressButton(user, /Company name/)
+        await pressButton(user, /^Company name/)
         await user.paste(
             screen.getByLabelText('Company name'),
             ' Northgate Ltd ',
@@ -84,7 +84,7 @@ describe('CompanyScreen', () => {
     it('stamps no logo while the switch is off', async () => {
         const app = await renderWithLogo()
         await app.user.press(
-            screen.getByRole('switch', { name: /Logo on the stamp/ }),
+            screen.getByRole('switch', { name: 'Logo on the stamp' }),
         )
 
         await captureWithCamera(app)

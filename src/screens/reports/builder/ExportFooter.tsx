@@ -83,7 +83,7 @@ export function ExportFooter({
                 secondary={
                     <ActionButton
                         mode="outlined"
-                        icon="tune-variant"
+
                         label={t('reportOptions.title')}
                         onPress={() => {
                             router.navigate('/report-builder/options')

@@ -15,6 +15,7 @@ import type { Photo } from '../../../domain/photo'
 import { createDayFilter } from '../../../domain/photoFilter'
 import { togglePhotoIds } from '../../../domain/photoSelection'
 import { applyManualSelection } from '../../../domain/reportDraft'
+import { SCREEN_MARGIN } from '../../../theme/theme'
 import { useDraftPhotos, useDraftUpdater } from '../useReportDraft'
 import { ActiveDraftGuard, type DraftProps } from './ActiveDraftGuard'
 import { ProjectFilterChip } from './ProjectFilterChip'
@@ -72,16 +73,15 @@ function ManualSelection({ draft }: DraftProps): ReactNode {
                                   count: selectedIds.size,
                               })
                     }
-                >
-                    <View style={styles.projectFilter}>
-                        <ProjectFilterChip draft={draft} />
-                    </View>
-                </ScreenHeader>
+                />
             }
             footer={
                 <ActionButton label={t('common.done')} onPress={navigateBack} />
             }
         >
+            <View style={styles.projectFilter}>
+                <ProjectFilterChip draft={draft} />
+            </View>
             {sections.length === 0 ? (
                 emptyContent
             ) : (
@@ -104,5 +104,9 @@ export function ManualSelectionScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    projectFilter: { maxWidth: '40%', marginEnd: 12 },
+    projectFilter: {
+        flexDirection: 'row',
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingVertical: 4,
+    },
 })

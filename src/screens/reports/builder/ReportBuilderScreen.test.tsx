@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { buildPhoto } from '../../../../test/builders'
 import { pressButton } from '../../../../test/cameraActions'
 import { advanceTime, renderApp } from '../../../../test/renderApp'
@@ -175,7 +175,7 @@ describe('ReportBuilderScreen', () => {
         await pressButton(user, 'Cancel')
         await advanceTime(3000)
 
-        expect(await dependencies.reportStore.loadReports()).toEqual([])
+        expect(await act(dependencies.reportStore.loadReports)).toEqual([])
         expect(services.fileSharer.sharedFiles).toEqual([])
         expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled()
     })

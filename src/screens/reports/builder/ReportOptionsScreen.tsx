@@ -108,5 +108,5 @@ export function ReportOptionsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
     // A fixed height keeps the cursor above the keyboard; longer text scrolls inside the field.
-    summary: { height: 120, marginTop: 4 },
+    summary: { height: 120 },
 })

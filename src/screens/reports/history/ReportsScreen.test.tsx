@@ -34,7 +34,7 @@ describe('ReportsScreen', () => {
         await unmountApp()
 
         const restartedApp = await renderApp({ services, route: '/reports' })
-        await pressButton(restartedApp.user, /Handover/)
+        await pressButton(restartedApp.user, /^Handover/)
 
         expect(screen.getByLabelText('Title')).toHaveDisplayValue('Handover')
     })
@@ -94,7 +94,7 @@ describe('ReportsScreen', () => {
         ])
 
         await pressButton(user, 'Share Site inspection')
-        await pressButton(user, /Share volume 2 of 2/)
+        await pressButton(user, /^Share volume 2 of 2/)
 
         expect(services.fileSharer.sharedFiles).toMatchObject([
             { path: SECOND_PDF_PATH },
@@ -115,9 +115,9 @@ describe('ReportsScreen', () => {
     it("exports a report's photos as CSV", async () => {
         const { user, services } = await renderHistory()
 
-        await pressButton(user, /Site inspection/)
-        await pressButton(user, /Other formats/)
-        await pressButton(user, /Spreadsheet/)
+        await pressButton(user, /^Site inspection/)
+        await pressButton(user, /^Other formats/)
+        await pressButton(user, /^Spreadsheet/)
         await advanceTime()
 
         expect(
@@ -129,7 +129,7 @@ describe('ReportsScreen', () => {
 
     it('replaces an edited report with its new export', async () => {
         const { user, dependencies, getPathname } = await renderHistory()
-        await pressButton(user, /Site inspection/)
+        await pressButton(user, /^Site inspection/)
         await pressButton(user, 'Edit')
         await user.paste(screen.getByLabelText('Title'), 'Revised')
 
@@ -146,7 +146,7 @@ describe('ReportsScreen', () => {
     it('deletes a report and its PDF but not its photos', async () => {
         const { user, services, dependencies } = await renderHistory()
 
-        await pressButton(user, /Site inspection/)
+        await pressButton(user, /^Site inspection/)
         await pressButton(user, 'Delete')
         await pressButton(user, 'Delete')
 
