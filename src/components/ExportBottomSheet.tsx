@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useDependencies } from '../context/DependenciesContext'
-import { useSnackbar } from '../context/SnackbarProvider'
 import { useErrorReporter } from '../context/useErrorReporter'
 import { getVisibleLocation, type Photo } from '../domain/photo'
 import { joinParts } from '../domain/text'
 import { formatByteCount } from '../i18n/formatByteCount'
+import { SCREEN_MARGIN } from '../theme/theme'
 import {
     EXPORT_MIME_TYPES,
     exportPhotos,
@@ -18,7 +19,9 @@ import {
 import { AppBottomSheet } from './AppBottomSheet'
 import { ExportResultSheet } from './ExportResultSheet'
 import { ListRow } from './ListRow'
+import { Notice } from './Notice'
 import { ProgressDialog } from './ProgressDialog'
+import { Footnote } from './Section'
 import { useCancelableTask } from './useCancelableTask'
 
 interface ExportBottomSheetProps {
@@ -52,23 +55,23 @@ export function ExportBottomSheet({
 }: ExportBottomSheetProps): ReactNode {
     const { t } = useTranslation()
     const dependencies = useDependencies()
-    const showSnackbar = useSnackbar()
     const reportError = useErrorReporter()
     const { runningTask, startTask } = useCancelableTask()
     const [finishedExport, setFinishedExport] = useState<FinishedExport | null>(
         null,
     )
+    const [requiredBytes, setRequiredBytes] = useState<number | null>(null)
 
     const handleError = (error: unknown): void => {
         if (error instanceof InsufficientStorageError) {
-            const size = formatByteCount(error.requiredBytes, t)
-            showSnackbar({ text: t('exports.notEnoughSpace', { size }) })
+            setRequiredBytes(error.requiredBytes)
         } else {
             reportError(error)
         }
     }
 
     const startExport = (format: ExportFormat): void => {
+        setRequiredBytes(null)
         startTask(async (controls) => {
             const result = await exportPhotos(
                 dependencies,
@@ -112,7 +115,6 @@ export function ExportBottomSheet({
             onDismiss={onClose}
         >
             {FORMAT_CHOICES.map(({ format, icon, requiresPosition }) => {
-                const isAvailable = hasPosition || !requiresPosition
                 const description = joinParts([
                     t(`exports.${format}.description`),
                     format === 'zip' && formatByteCount(zipByteCount, t),
@@ -122,16 +124,32 @@ export function ExportBottomSheet({
                         key={format}
                         icon={icon}
                         title={t(`exports.${format}.title`)}
-                        description={
-                            isAvailable ? description : t('exports.noPositions')
-                        }
-                        disabled={!isAvailable}
+                        description={description}
+                        disabled={requiresPosition && !hasPosition}
                         onPress={() => {
                             startExport(format)
                         }}
                     />
                 )
             })}
+            <View style={styles.messages}>
+                {!hasPosition && (
+                    <Footnote>{t('exports.noPositions')}</Footnote>
+                )}
+                {requiredBytes !== null && (
+                    <Notice
+                        tone="warning"
+                        icon="alert-outline"
+                        text={t('exports.notEnoughSpace', {
+                            size: formatByteCount(requiredBytes, t),
+                        })}
+                    />
+                )}
+            </View>
         </AppBottomSheet>
     )
 }
+
+const styles = StyleSheet.create({
+    messages: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+})

@@ -100,7 +100,7 @@ function listLocationFields(
 export function buildPhotoCaption(
     exportPhoto: ExportPhoto,
     locale: ExportLocale,
-    reportProjectName?: string,
+    reportProjectName: string | null = null,
 ): PhotoCaption {
     const { photo, number } = exportPhoto
     const { language, t } = locale

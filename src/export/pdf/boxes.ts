@@ -29,7 +29,7 @@ export function createText(
 ): Box | null {
     const { fontSize, isBold, isMultiline, className = '' } = style
     const content = (
-        isMultiline ? text : text.replace(/[^\S\u00A0]+/g, ' ')
+        isMultiline ? text : text.replace(/(?:(?!\u00A0)\s)+/g, ' ')
     ).trim()
     if (content === '') {
         return null

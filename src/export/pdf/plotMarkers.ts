@@ -1,3 +1,4 @@
+import { partitionItems } from '../partitionItems'
 import type { Point } from './plotGeometry'
 import { estimateTextWidth } from './textMetrics'
 
@@ -5,7 +6,13 @@ export const MARKER_HEIGHT = 19
 export const MARKER_FONT = { fontSize: 9, isBold: true }
 const MARKER_PADDING = 5
 const MARKER_GAP = 2
-const MAX_LABEL_RANGE_COUNT = 3
+/** In characters. */
+const MAX_RANGE_LIST_LENGTH = 24
+
+interface NumberRange {
+    readonly first: number
+    last: number
+}
 
 export interface NumberedPoint extends Point {
     readonly number: number
@@ -19,25 +26,29 @@ export interface Marker extends Point {
     readonly width: number
 }
 
-/** `3–6, 9`. Numbers beyond `MAX_LABEL_RANGE_COUNT` ranges are counted, as in `1, 3, 5–6 +12`. */
+function formatRange({ first, last }: NumberRange): string {
+    return first === last ? String(first) : `${first}–${last}`
+}
+
+/** `3–6, 9`. Numbers that exceed `MAX_RANGE_LIST_LENGTH` are counted instead, as in `3–6, 9 +12`. */
 export function formatNumberRanges(numbers: readonly number[]): string {
-    const ranges: { first: number; last: number }[] = []
-    let omittedCount = 0
+    const ranges: NumberRange[] = []
     for (const number of [...numbers].sort((a, b) => a - b)) {
         const range = ranges.at(-1)
         if (range?.last === number - 1) {
             range.last = number
-        } else if (ranges.length < MAX_LABEL_RANGE_COUNT) {
-            ranges.push({ first: number, last: number })
         } else {
-            omittedCount += 1
+            ranges.push({ first: number, last: number })
         }
     }
-    const text = ranges
-        .map(({ first, last }) =>
-            first === last ? String(first) : `${first}–${last}`,
-        )
-        .join(', ')
+    const [listedRanges = []] = partitionItems(ranges, {
+        maxSize: MAX_RANGE_LIST_LENGTH,
+        getSize: (range) => `${formatRange(range)}, `.length,
+    })
+    const text = listedRanges.map(formatRange).join(', ')
+    const omittedCount = ranges
+        .slice(listedRanges.length)
+        .reduce((count, { first, last }) => count + last - first + 1, 0)
     return omittedCount > 0 ? `${text} +${omittedCount}` : text
 }
 

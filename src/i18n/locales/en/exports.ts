@@ -1,7 +1,7 @@
 export const exportsText = {
     exports: {
-        title_one: 'Share {{count, number}} photo',
-        title_other: 'Share {{count, number}} photos',
+        title_one: 'Export {{count, number}} photo',
+        title_other: 'Export {{count, number}} photos',
         zip: {
             title: 'Photos (ZIP)',
             description: 'Full size, in their folders, with a list',
@@ -18,7 +18,7 @@ export const exportsText = {
             title: 'Map data (GeoJSON)',
             description: 'Points and notes for GIS software',
         },
-        noPositions: 'Needs at least one photo that shows its position',
+        noPositions: 'The map formats need a photo that shows its position.',
         progressTitle: 'Preparing the file',
         notEnoughSpace:
             'This needs {{size}} of free space. Free some space or choose fewer photos.',
