@@ -2,14 +2,22 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { App } from '../src/App'
 import { useDependencies } from '../src/context/DependenciesContext'
 import { createDeviceServices } from '../src/services/device/createDeviceServices'
+import type { Services } from '../src/services/services'
 import { ProvidersSection } from './panel/ProvidersSection'
 import { SimulatorLayout } from './panel/SimulatorLayout'
 import { StorageSection } from './panel/StorageSection'
+import { addLinkedSampleFiles } from './samples/linkedSampleFiles'
 import { applySimulator } from './simulator/applySimulator'
 import { createDevControls, type DevControls } from './simulator/devControls'
 import { loadSimulator } from './simulator/loadSimulator'
 import type { Simulator } from './simulator/simulator'
 import { useAsyncValue } from './useAsyncValue'
+
+function createPhoneServices(simulator: Simulator): Services {
+    const services = createDeviceServices()
+    const fileSystem = addLinkedSampleFiles(services.fileSystem)
+    return applySimulator({ ...services, fileSystem }, simulator)
+}
 
 interface ControlsConnectorProps {
     readonly simulator: Simulator
@@ -44,9 +52,7 @@ export function PhoneRoot(): ReactNode {
     return (
         <SimulatorLayout panel={panel}>
             {simulator && (
-                <App
-                    services={applySimulator(createDeviceServices(), simulator)}
-                >
+                <App services={createPhoneServices(simulator)}>
                     <ControlsConnector
                         simulator={simulator}
                         onConnect={setControls}

@@ -33,6 +33,6 @@ export default function createDevConfig(context: ConfigContext): ExpoConfig {
             ...config.ios,
             bundleIdentifier: addDevSuffix(config.ios?.bundleIdentifier),
         },
-        web: { output: 'single', favicon: config.icon },
+        web: { output: 'single' },
     }
 }

@@ -1,5 +1,6 @@
 import { createDeviceServices } from '../../src/services/device/createDeviceServices'
 import type { Services } from '../../src/services/services'
+import { addLinkedSampleFiles } from '../samples/linkedSampleFiles'
 import type { Simulator } from '../simulator/simulator'
 import { BrowserCameraPreview } from './BrowserCameraPreview'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
@@ -23,7 +24,7 @@ interface BrowserServices extends Services {
 export async function createBrowserServices(
     simulator: Simulator,
 ): Promise<BrowserServices> {
-    const fileSystem = await createBrowserFileSystem()
+    const fileSystem = addLinkedSampleFiles(await createBrowserFileSystem())
     const fileSharer = createBrowserFileSharer(fileSystem)
 
     return {

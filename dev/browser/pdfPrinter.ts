@@ -26,7 +26,8 @@ async function rasterizePages(
     body: HTMLElement,
     { width, height }: PrintRequest,
 ): Promise<string> {
-    const { PDFDocument } = await import('pdf-lib')
+    // Metro cannot evaluate the ES build, which it would resolve for the web.
+    const { PDFDocument } = await import('pdf-lib/cjs')
     const pdf = await PDFDocument.create()
     for (const page of body.querySelectorAll<HTMLElement>(':scope > *')) {
         const jpeg = await rasterizeElement(page, RASTER_SCALE)

@@ -2,6 +2,8 @@ import { fetchBlob, readDataUri } from './blobs'
 import { drawJpeg, loadImage } from './canvas'
 
 const EXTERNAL_URL_PATTERN = /url\("(?!data:)([^"]+)"\)/
+/** Control characters other than tab and line feed, and the noncharacters that XML forbids. */
+const INVALID_XML_PATTERN = /[^\P{Cc}\t\n]|[\uFFFE\uFFFF]/gu
 
 /** An SVG image cannot load external resources, so each one becomes a data URI. */
 async function inlineCssUrl(cssText: string): Promise<string> {
@@ -69,7 +71,9 @@ export async function rasterizeElement(
     Object.assign(clone.style, { position: 'relative', inset: '0' })
     body.append(style, clone)
 
-    const content = new XMLSerializer().serializeToString(body)
+    const content = new XMLSerializer()
+        .serializeToString(body)
+        .replace(INVALID_XML_PATTERN, '')
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><foreignObject width="100%" height="100%">${content}</foreignObject></svg>`
     // A blob URL would taint the canvas.
     const image = await loadImage(

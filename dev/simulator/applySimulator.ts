@@ -1,5 +1,4 @@
 import type { Services } from '../../src/services/services'
-import { addLinkedSampleFiles } from '../samples/linkedSampleFiles'
 import type { Simulator } from './simulator'
 
 const BYTES_PER_MEGABYTE = 1_000_000
@@ -37,7 +36,7 @@ export function applySimulator(
             ...keyValueStorage,
             setItem: addWriteFault(keyValueStorage.setItem),
         },
-        fileSystem: addLinkedSampleFiles({
+        fileSystem: {
             ...fileSystem,
             writeFile: addWriteFault(fileSystem.writeFile),
             getAvailableBytes: () =>
@@ -45,6 +44,6 @@ export function applySimulator(
                     fileSystem.getAvailableBytes() ?? Infinity,
                     getStorageState().availableMegabytes * BYTES_PER_MEGABYTE,
                 ),
-        }),
+        },
     }
 }
