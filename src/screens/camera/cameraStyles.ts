@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { MIN_TOUCH_SIZE } from '../../theme/theme'
 
-/** Larger labels would shrink the preview. Sheets and dialogs repeat them at the full text size. */
+/** Larger labels would shrink the preview. Sheets and dialogs have no such limit. */
 export const MAX_CONTROL_FONT_SCALE = 1.3
 
 export const cameraStyles = StyleSheet.create({

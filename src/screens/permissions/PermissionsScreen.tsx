@@ -69,6 +69,7 @@ export function PermissionsScreen(): ReactNode {
                     <Text
                         role="heading"
                         variant="headlineMedium"
+                        maxFontSizeMultiplier={1.3}
                         style={styles.title}
                     >
                         {t('permissions.title')}

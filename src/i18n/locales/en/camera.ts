@@ -14,7 +14,6 @@ export const cameraText = {
         blockedTitle: 'Camera access is off',
         blockedMessage:
             'Allow the camera to take photos. Your gallery and reports still work.',
-        allowCamera: 'Allow camera',
         openGallery: 'Open gallery',
         useFrontCamera: 'Switch to front camera',
         useBackCamera: 'Switch to back camera',

@@ -12,8 +12,12 @@ function getNoteField() {
     return screen.getByLabelText('Note for this photo')
 }
 
-function dismissSheet() {
-    return fireEvent(screen.getByText('Add a note'), 'accessibilityEscape')
+async function dismissSheet() {
+    for (const sheet of screen.container.queryAll(
+        ({ props }) => props.role === 'dialog',
+    )) {
+        await fireEvent(sheet, 'accessibilityEscape')
+    }
 }
 
 async function renderSheetWithText(text: string) {

@@ -108,10 +108,5 @@ export function NoteBottomSheet({
 }
 
 const styles = StyleSheet.create({
-    input: {
-        maxHeight: 88,
-        paddingTop: 0,
-        paddingBottom: 0,
-        marginVertical: 14,
-    },
+    input: { maxHeight: 88 },
 })

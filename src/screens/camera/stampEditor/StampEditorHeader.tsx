@@ -34,6 +34,7 @@ export function StampEditorHeader({
             <Text
                 variant="titleSmall"
                 numberOfLines={2}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.hint}
             >
@@ -53,5 +54,5 @@ export function StampEditorHeader({
 }
 
 const styles = StyleSheet.create({
-    hint: { flex: 1, textAlign: 'center' },
+    hint: { flex: 1, maxHeight: '100%', textAlign: 'center' },
 })

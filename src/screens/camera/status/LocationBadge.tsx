@@ -9,6 +9,24 @@ import { isWeakAccuracy } from '../../../domain/location'
 import { formatAccuracy } from '../../../domain/valueFormats'
 import { StatusBadge } from './StatusBadge'
 
+const LOCATION_WARNINGS = {
+    denied: {
+        name: 'denied',
+        icon: 'map-marker-off-outline',
+        actionKey: 'permissions.review',
+    },
+    services_off: {
+        name: 'servicesOff',
+        icon: 'crosshairs-off',
+        actionKey: 'cameraStatus.turnOnLocation',
+    },
+    approximate: {
+        name: 'approximate',
+        icon: 'map-marker-radius-outline',
+        actionKey: 'common.openSettings',
+    },
+} as const
+
 function AccuracyBadge(): ReactNode {
     const { t } = useTranslation()
     const { location, stampSettings } = useLiveSnapshot()
@@ -58,55 +76,32 @@ export function LocationBadge(): ReactNode {
         (readings) => readings.locationAvailability,
     )
 
-    if (!isGranted) {
-        return (
-            <StatusBadge
-                tone="warning"
-                icon="map-marker-off-outline"
-                label={t('cameraStatus.denied')}
-                message={t('cameraStatus.deniedMessage')}
-                action={{
-                    label: t('permissions.review'),
-                    onPress: () => {
-                        router.push('/permissions')
-                    },
-                }}
-            />
-        )
+    const status = isGranted ? availability : 'denied'
+
+    if (status === 'precise') {
+        return <AccuracyBadge />
     }
-    if (availability === 'services_off') {
-        return (
-            <StatusBadge
-                tone="warning"
-                icon="crosshairs-off"
-                label={t('cameraStatus.servicesOff')}
-                message={t('cameraStatus.servicesOffMessage')}
-                action={{
-                    label: t('cameraStatus.turnOnLocation'),
-                    onPress: () => {
-                        permissionManager
-                            .openLocationSettings()
-                            .catch(reportError)
-                    },
-                }}
-            />
-        )
+
+    const { name, icon, actionKey } = LOCATION_WARNINGS[status]
+    const actionHandlers: Record<typeof status, () => void> = {
+        denied: () => {
+            router.push('/permissions')
+        },
+        services_off: () => {
+            permissionManager.openLocationSettings().catch(reportError)
+        },
+        approximate: () => {
+            permissionManager.openAppSettings().catch(reportError)
+        },
     }
-    if (availability === 'approximate') {
-        return (
-            <StatusBadge
-                tone="warning"
-                icon="map-marker-radius-outline"
-                label={t('cameraStatus.approximate')}
-                message={t('cameraStatus.approximateMessage')}
-                action={{
-                    label: t('common.openSettings'),
-                    onPress: () => {
-                        permissionManager.openAppSettings().catch(reportError)
-                    },
-                }}
-            />
-        )
-    }
-    return <AccuracyBadge />
+
+    return (
+        <StatusBadge
+            tone="warning"
+            icon={icon}
+            label={t(`cameraStatus.${name}`)}
+            message={t(`cameraStatus.${name}Message`)}
+            action={{ label: t(actionKey), onPress: actionHandlers[status] }}
+        />
+    )
 }
