@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { useRouter } from 'expo-router'
 import { useEffect } from 'react'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useForegroundEffect } from '../../context/useForegroundEffect'
@@ -17,6 +17,8 @@ import { watchDueReminders } from '../../workflows/reminders/watchDueReminders'
  * once, in the root navigator.
  */
 export function useReminderLifecycle(): void {
+    // The hook queues the launch tap's navigation. The global `router` throws in the first effect.
+    const router = useRouter()
     const dependencies = useDependencies()
     const { logError } = dependencies.logger
     const language = useLanguage()

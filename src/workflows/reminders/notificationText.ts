@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 import type { Photo } from '../../domain/photo'
 import type { SoundId } from '../../domain/reminder'
-import { joinParts } from '../../domain/text'
+import { isolateLeftToRight, joinParts } from '../../domain/text'
 import type { NotificationText } from '../../services/reminderScheduler'
 
 export function getChannelName(soundId: SoundId, t: TFunction): string {
@@ -19,7 +19,7 @@ export function getNotificationText(
         body: photo
             ? joinParts([
                   photo.projectName,
-                  photo.dynamicNote || photo.fileName,
+                  photo.dynamicNote || isolateLeftToRight(photo.fileName),
               ])
             : t('reminders.notificationBody'),
         channelName: getChannelName(soundId, t),
