@@ -7,6 +7,9 @@ import { useStore } from 'zustand'
 import { useDependencies } from '../context/DependenciesContext'
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, useAppTheme } from '../theme/theme'
 
+/** Keeps the banner from covering the screen at a large text size. */
+const MAX_FONT_SCALE = 1.3
+
 /** The app's own banner for the ad removal purchase. Only the Gallery and Reports tabs render it. */
 export function AdSlot(): ReactNode {
     const { t } = useTranslation()
@@ -34,6 +37,7 @@ export function AdSlot(): ReactNode {
             >
                 <Text
                     variant="labelSmall"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={[
                         styles.badge,
                         {
@@ -46,12 +50,14 @@ export function AdSlot(): ReactNode {
                 </Text>
                 <Text
                     variant="bodySmall"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={[styles.message, { color: colors.onSurfaceVariant }]}
                 >
                     {t('ads.banner')}
                 </Text>
                 <Text
                     variant="titleSmall"
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={[styles.action, { color: colors.primary }]}
                 >
                     {t('ads.remove')}

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, Text } from 'react-native'
-import { useLanguage } from '../context/useLanguage'
-import { getTextDirection } from '../domain/languages'
-import { isolateLeftToRight } from '../domain/text'
+import { useLeftToRightIsolation } from '../context/useLeftToRightIsolation'
 import { MONOSPACE_FONT_FAMILY } from '../theme/fonts'
 
 interface MonospaceTextProps {
@@ -11,13 +9,9 @@ interface MonospaceTextProps {
 
 /** Left-to-right text for coordinates, file names and hashes. Nest it in a `Text`, whose size and color it inherits. */
 export function MonospaceText({ children }: MonospaceTextProps): ReactNode {
-    const isRightToLeft = getTextDirection(useLanguage()) === 'rtl'
+    const isolateText = useLeftToRightIsolation()
 
-    return (
-        <Text style={styles.text}>
-            {isRightToLeft ? isolateLeftToRight(children) : children}
-        </Text>
-    )
+    return <Text style={styles.text}>{isolateText(children)}</Text>
 }
 
 const styles = StyleSheet.create({
