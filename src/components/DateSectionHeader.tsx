@@ -11,6 +11,9 @@ import { joinParts } from '../domain/text'
 import type { DateSectionColors } from '../theme/palette'
 import { useAppTheme, type AppTheme } from '../theme/theme'
 
+/** The header is sticky, so a larger one would cover the photos. */
+const MAX_FONT_SCALE = 1.3
+
 interface DateSectionHeaderProps {
     /** `YYYY-MM-DD`, or `null` for the undated section. */
     readonly date: string | null
@@ -97,12 +100,14 @@ export function DateSectionHeader({
             <Text
                 role="heading"
                 variant="titleSmall"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[styles.title, { color: onContainer }]}
             >
                 {title}
             </Text>
             <Text
                 variant="bodySmall"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[styles.count, { color: onContainer }]}
             >
                 {t('common.photoCount', { count: photoCount })}

@@ -28,7 +28,10 @@ describe('recycle bin restore', () => {
 
         await pressButton(user, 'Open menu')
         await advanceTime()
-        await user.press(screen.getByText('Recycle bin'))
+        // The drawer unhides its content through animated props, which Jest does not apply.
+        await user.press(
+            screen.getByText('Recycle bin', { includeHiddenElements: true }),
+        )
         await user.press(screen.getByRole('checkbox', { name: /Pier_1/ }))
         await pressButton(user, 'Restore')
         await pressButton(user, 'Back')

@@ -94,4 +94,6 @@ test('photos in other states', async ({ app, page }) => {
     await app.pushRoute('/photo/linked-5')
     await page.getByText('Original not kept').last().scrollIntoViewIfNeeded()
     await app.captureState('photo-detail/original-not-kept')
+    await page.getByRole('button', { name: 'Edit note' }).click()
+    await app.captureState('photo-detail/edit-note-without-original')
 })

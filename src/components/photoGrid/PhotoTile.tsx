@@ -72,7 +72,7 @@ export function PhotoTile({
                         </View>
                     ))}
                 </View>
-                {timeText !== null && (
+                {timeText !== null && !isSelected && (
                     <Text
                         variant="labelMedium"
                         maxFontSizeMultiplier={1.4}

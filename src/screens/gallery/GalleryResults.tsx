@@ -6,11 +6,11 @@ import { serializePhotoFilter } from '../../components/photoFilterParams'
 import { PhotoGrid } from '../../components/photoGrid/PhotoGrid'
 import { usePhotoSections } from '../../components/photoGrid/usePhotoSections'
 import type { PhotoSelection } from '../../components/photoGrid/usePhotoSelection'
-import { usePhotoLibrary } from '../../context/usePhotos'
 import type { Photo } from '../../domain/photo'
 import { createDayFilter, type PhotoFilter } from '../../domain/photoFilter'
 import { GalleryEmptyState } from './GalleryEmptyState'
 import { SyncScanNotice } from './SyncScanNotice'
+import { useFocusedLibrary } from './useFocusedLibrary'
 import { useSearchableDays } from './useSearchableDays'
 
 const WIDE_WINDOW_WIDTH = 600
@@ -30,7 +30,7 @@ export function GalleryResults({
     onClearFilter,
 }: GalleryResultsProps): ReactNode {
     const { width } = useWindowDimensions()
-    const { days, isFullyLoaded } = usePhotoLibrary((library) => library)
+    const { days, isFullyLoaded } = useFocusedLibrary()
     const searchableDays = useSearchableDays(days, isSearchOpen)
     const candidateDays = filter.query === undefined ? days : searchableDays
     const { sections, isTruncated, loadNextPage } = usePhotoSections(

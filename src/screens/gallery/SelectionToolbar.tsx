@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActionBar, ActionBarItem } from '../../components/ActionBar'
 import { ExportBottomSheet } from '../../components/ExportBottomSheet'
+import { ProgressDialog } from '../../components/ProgressDialog'
 import { ProjectBottomSheet } from '../../components/ProjectBottomSheet'
 import { useBusyState } from '../../components/useBusyState'
+import { useCancelableTask } from '../../components/useCancelableTask'
 import { useProjectMove } from '../../components/useProjectMove'
 import { useUndoableDelete } from '../../components/useUndoableDelete'
 import { useDependencies } from '../../context/DependenciesContext'
@@ -44,16 +46,12 @@ export function SelectionToolbar({
     const movePhotos = useProjectMove()
     const deleteWithUndo = useUndoableDelete()
     const reportState = useBusyState()
-    const moveState = useBusyState()
+    const moveTask = useCancelableTask()
     const deleteState = useBusyState()
     const [sheet, setSheet] = useState<OpenSheet | null>(null)
     const photoIds = [...selectedIds]
     const count = photoIds.length
-    const disabled =
-        count === 0 ||
-        reportState.isBusy ||
-        moveState.isBusy ||
-        deleteState.isBusy
+    const disabled = count === 0 || reportState.isBusy || deleteState.isBusy
 
     function openSheet(type: OpenSheet['type']): void {
         setSheet({
@@ -102,7 +100,7 @@ export function SelectionToolbar({
                     icon="folder-move-outline"
                     label={t('gallery.move')}
                     disabled={disabled}
-                    isBusy={moveState.isBusy}
+
                     onPress={() => {
                         openSheet('move')
                     }}
@@ -134,11 +132,19 @@ export function SelectionToolbar({
                     title={t('projects.moveTitle')}
                     selectedName={getCommonProjectName(sheet.photos)}
                     onSelect={(name) => {
-                        moveState.trackTask(
-                            movePhotos(photoIds, name).then(onComplete),
+                        moveTask.startTask((controls) =>
+                            movePhotos(photoIds, name, controls).then(
+                                onComplete,
+                            ),
                         )
                     }}
                     onClose={closeSheet}
+                />
+            )}
+            {moveTask.runningTask && (
+                <ProgressDialog
+                    title={t('projects.moveTitle')}
+                    task={moveTask.runningTask}
                 />
             )}
         </View>

@@ -14,14 +14,16 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { clampNumber } from '../../domain/number'
 import { hasStampedFile, type Photo } from '../../domain/photo'
 import { CARD_RADIUS, SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import { PagerButtons } from './PagerButtons'
 import { PhotoImage } from './PhotoImage'
 import type { PhotoPager } from './usePhotoPager'
 
-const MIN_ASPECT_RATIO = 3 / 4
-const MAX_ASPECT_RATIO = 2
+const MIN_FRAME_HEIGHT = 160
+/** Of the window height. It keeps the first notice visible on a small phone. */
+const MAX_FRAME_HEIGHT_FRACTION = 0.58
 /** A release pages if the drag, extrapolated by `VELOCITY_PROJECTION_S`, exceeds this fraction of the page. */
 const PAGE_THRESHOLD = 0.3
 const VELOCITY_PROJECTION_S = 0.15
@@ -148,16 +150,23 @@ function SwipeablePage({
 export function PhotoCarousel(props: PhotoCarouselProps): ReactNode {
     const { colors } = useAppTheme()
     const { id, width, height } = props.photo
-    const aspectRatio = Math.min(
-        Math.max(width / height, MIN_ASPECT_RATIO),
-        MAX_ASPECT_RATIO,
+    const windowSize = useWindowDimensions()
+    const fullWidthHeight =
+        ((windowSize.width - 2 * SCREEN_MARGIN) * height) / width
+    const frameHeight = clampNumber(
+        fullWidthHeight,
+        MIN_FRAME_HEIGHT,
+        windowSize.height * MAX_FRAME_HEIGHT_FRACTION,
     )
 
     return (
         <View
             style={[
                 styles.frame,
-                { aspectRatio, backgroundColor: colors.surfaceContainer },
+                {
+                    height: frameHeight,
+                    backgroundColor: colors.surfaceContainer,
+                },
             ]}
         >
             {/* The key resets the drag offset in the same commit that replaces the photo. */}

@@ -6,6 +6,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useBusyState } from '../../components/useBusyState'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import { hasStampedFile, needsRender, type Photo } from '../../domain/photo'
 import { getStampedPath } from '../../domain/storagePaths'
 import {
@@ -23,12 +24,15 @@ import { PhotoViewer } from './PhotoViewer'
 import { useHasFile } from './useHasFile'
 import { usePhotoPager } from './usePhotoPager'
 
+const MAX_LARGE_TITLE_LENGTH = 14
+
 interface PhotoDetailProps {
     readonly photo: Photo
 }
 
 export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const dependencies = useDependencies()
     const pager = usePhotoPager(photo)
     const hasFile = useHasFile(
@@ -40,8 +44,7 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
     )
     // Android rejects a share request while another one is open.
     const { isBusy: isSharing, trackTask } = useBusyState()
-    const isFileCurrent = hasFile && !needsRender(photo)
-    const canShareStamped = isFileCurrent && !isSharing
+    const canShareStamped = hasFile && !needsRender(photo) && !isSharing
 
     function shareStamped(): void {
         trackTask(shareStampedPhoto(dependencies, photo.id))
@@ -56,7 +59,10 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
     }
 
     const header = (
-        <ScreenHeader title={photo.fileName}>
+        <ScreenHeader
+            title={isolateText(photo.fileName)}
+            isCompact={photo.fileName.length > MAX_LARGE_TITLE_LENGTH}
+        >
             {hasOriginal && (
                 <HeaderAction
                     icon="draw"
@@ -101,7 +107,7 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
                     hasFile={hasFile}
                     hasOriginal={hasOriginal}
                 />
-                {isFileCurrent && (
+                {hasStampedFile(photo) && (
                     <IntegrityCard key={photo.id} photo={photo} />
                 )}
                 <CaptureSection photo={photo} />

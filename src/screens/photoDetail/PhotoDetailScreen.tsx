@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useBusyState } from '../../components/useBusyState'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import { usePhoto, usePhotoLibrary } from '../../context/usePhotos'
 import { restorePhotos } from '../../workflows/library/restorePhotos'
 import { PhotoDetail } from './PhotoDetail'
@@ -36,6 +37,7 @@ function UnknownPhotoState(): ReactNode {
 
 export function PhotoDetailScreen(): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const dependencies = useDependencies()
     const { id } = useLocalSearchParams<{ id: string }>()
     const photo = usePhoto(id)
@@ -48,7 +50,11 @@ export function PhotoDetailScreen(): ReactNode {
         <Screen
             header={
                 <ScreenHeader
-                    title={photo?.fileName ?? t('photoDetail.title')}
+                    title={
+                        photo
+                            ? isolateText(photo.fileName)
+                            : t('photoDetail.title')
+                    }
                 />
             }
         >

@@ -7,6 +7,7 @@ import { MonospaceText } from '../../components/MonospaceText'
 import { useReminderTimeFormatter } from '../../components/reminders/useReminderTimeFormatter'
 import { Section } from '../../components/Section'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import { useStampSettings } from '../../context/useSettings'
 import { formatDate, formatUtcOffset } from '../../domain/dateTime'
 import type { Photo } from '../../domain/photo'
@@ -138,6 +139,7 @@ export function FileSection({
     onViewOriginal,
 }: FileSectionProps): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const originalRow = hasOriginal ? (
         <NavigationRow
             icon="image-outline"
@@ -160,7 +162,7 @@ export function FileSection({
         <Section>
             <ListRow
                 icon="folder-outline"
-                title={photo.directoryName}
+                title={isolateText(photo.directoryName)}
                 description={t('photoDetail.directory')}
             />
             <ListRow

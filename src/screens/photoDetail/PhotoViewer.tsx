@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useBackHandler } from '../../components/useBackHandler'
 import { DarkThemeProvider } from '../../context/AppThemeProvider'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import type { Photo } from '../../domain/photo'
 import { PhotoImage, type PhotoVariant } from './PhotoImage'
 import type { PhotoPager } from './usePhotoPager'
@@ -42,6 +43,7 @@ export function PhotoViewer({
     onClose,
 }: PhotoViewerProps): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const { width, height } = useWindowDimensions()
     const insets = useSafeAreaInsets()
     const zoomRef = useRef<ResumableZoomRefType>(null)
@@ -73,10 +75,11 @@ export function PhotoViewer({
 
     const header = (
         <ScreenHeader
+            isCompact
             title={
                 variant === 'original'
                     ? t('photoDetail.original')
-                    : photo.fileName
+                    : isolateText(photo.fileName)
             }
             leading={
                 <HeaderAction

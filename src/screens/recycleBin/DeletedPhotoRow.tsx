@@ -4,6 +4,7 @@ import { Text, View } from 'react-native'
 import { Icon } from 'react-native-paper'
 import { ListRow } from '../../components/ListRow'
 import { PhotoThumbnail } from '../../components/PhotoThumbnail'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import type { Photo } from '../../domain/photo'
 import { getDaysRemaining } from '../../domain/recycleBin'
 import { useAppTheme } from '../../theme/theme'
@@ -24,6 +25,7 @@ export function DeletedPhotoRow({
     onToggle,
 }: DeletedPhotoRowProps): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const { colors } = useAppTheme()
     const daysRemaining = getDaysRemaining(photo, nowMs)
 
@@ -32,7 +34,7 @@ export function DeletedPhotoRow({
             role="checkbox"
             isChecked={isSelected}
             leading={<PhotoThumbnail photo={photo} size={56} />}
-            title={photo.fileName}
+            title={isolateText(photo.fileName)}
             description={
                 <>
                     <Text
@@ -47,7 +49,9 @@ export function DeletedPhotoRow({
                         })}
                     </Text>
                     {'\n'}
-                    {t('recycleBin.directory', { name: photo.directoryName })}
+                    {t('recycleBin.directory', {
+                        name: isolateText(photo.directoryName),
+                    })}
                 </>
             }
             trailing={

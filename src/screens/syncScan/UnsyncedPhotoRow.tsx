@@ -8,6 +8,7 @@ import { ActionButton } from '../../components/ActionButton'
 import { ListRow } from '../../components/ListRow'
 import { PhotoThumbnail } from '../../components/PhotoThumbnail'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import { useStampSettings } from '../../context/useSettings'
 import { formatDate, formatTime, getLocalDateTime } from '../../domain/dateTime'
 import type { Photo } from '../../domain/photo'
@@ -27,6 +28,7 @@ export function UnsyncedPhotoRow({
     onRetry,
 }: UnsyncedPhotoRowProps): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const { colors } = useAppTheme()
     const locale = useStampSettings()
     const isCurrent = useStore(
@@ -38,7 +40,7 @@ export function UnsyncedPhotoRow({
         photo.utcOffsetMinutes,
     )
     const rowProps = {
-        title: photo.fileName,
+        title: isolateText(photo.fileName),
         leading: <PhotoThumbnail photo={photo} size={56} />,
         onPress: () => {
             router.push(`/photo/${photo.id}`)
