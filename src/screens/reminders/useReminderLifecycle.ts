@@ -31,7 +31,7 @@ export function useReminderLifecycle(): void {
                 router.push(`/photo/${photoId}`)
                 dismissDueReminders(dependencies, photoId).catch(logError)
             }),
-        [dependencies, logError],
+        [dependencies, logError, router],
     )
 
     useEffect(() => watchDueReminders(dependencies), [dependencies])
