@@ -37,7 +37,9 @@ export interface Stores {
     readonly reportDraftStore: PersistedStore<ReportDraftState>
     readonly reportStore: ReportStore
     readonly photoStore: PhotoStore
+    /** The counters that changed since the last start. Each capture rewrites it. */
     readonly sequenceStore: PersistedStore<SequenceState>
+    readonly archivedSequenceStore: PersistedStore<SequenceState>
     readonly recoveryStore: PersistedStore<RecoveryState>
     readonly pendingNoteStore: PendingNoteStore
     readonly renderJobStore: RenderJobStore
@@ -96,6 +98,11 @@ export function createStores(services: Services): Stores {
         sequenceStore: createPersistedStore(
             database,
             'sequences',
+            SequenceStateSchema,
+        ),
+        archivedSequenceStore: createPersistedStore(
+            database,
+            'archivedSequences',
             SequenceStateSchema,
         ),
         recoveryStore: createPersistedStore(

@@ -1,6 +1,7 @@
 import { needsRender } from '../domain/photo'
 import { createPhotoSelector } from '../domain/photoLibrary'
 import { TEMPORARY_DIRECTORY } from '../domain/storagePaths'
+import { archiveSequenceCounters } from './capture/sequenceNumbers'
 import type { Dependencies } from './dependencies'
 import { applyLanguage } from './language'
 import { purgeExpiredPhotos } from './library/purgePhotos'
@@ -23,6 +24,7 @@ export async function loadAppState(dependencies: Dependencies): Promise<void> {
         dependencies.reminderStore.loadState(),
         dependencies.reportDraftStore.loadState(),
         dependencies.sequenceStore.loadState(),
+        dependencies.archivedSequenceStore.loadState(),
         dependencies.recoveryStore.loadState(),
         dependencies.photoStore.loadNewestShard(),
         refreshPermissions(dependencies),
@@ -49,6 +51,7 @@ export async function runStartupMaintenance(
     const steps = [
         replayJournal,
         recoverPhotos,
+        archiveSequenceCounters,
         purgeExpiredPhotos,
         resumeRendering,
     ]
