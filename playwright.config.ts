@@ -8,9 +8,11 @@ const STATIC_PREVIEW_URL = `http://127.0.0.1:${STATIC_PREVIEW_PORT}`
 /** A running preview, such as `npm run dev`. Without it, the tests export and serve a static one. */
 const previewUrl = process.env.PREVIEW_URL ?? ''
 
+// Playwright empties outputDir at the start, so concurrent runs must not share it. Workers inherit the id.
+process.env.TEST_RUN_ID ??= String(process.pid)
+
 export default defineConfig({
-    // Playwright empties this directory at the start, so concurrent runs must not share it.
-    outputDir: `test-results/${(process.env.TEST_RUN_ID ??= String(process.pid))}`,
+    outputDir: `test-results/${process.env.TEST_RUN_ID}`,
     timeout: 180_000,
     expect: { timeout: 20_000 },
     forbidOnly: Boolean(process.env.CI),

@@ -43,6 +43,7 @@ export function BrowserDateTimePicker({
                 padding: 24,
                 border: 0,
                 borderRadius: 28,
+                boxShadow: `0 0 0 100vmax ${colors.backdrop}`,
                 background: colors.surfaceContainerHigh,
                 colorScheme: dark ? 'dark' : 'light',
             }}

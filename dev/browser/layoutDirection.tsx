@@ -52,7 +52,7 @@ export function DirectionProvider({
     const webProps = { dir: direction }
 
     return (
-        <View {...webProps} style={styles.fill}>
+        <View {...webProps} style={styles.root}>
             {direction === 'rtl' && <style>{MIRRORED_PAPER_CSS}</style>}
             {children}
         </View>
@@ -60,5 +60,6 @@ export function DirectionProvider({
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
+    // A closed drawer on the right would otherwise widen the page.
+    root: { flex: 1, overflow: 'hidden' },
 })

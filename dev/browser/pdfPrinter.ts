@@ -26,8 +26,7 @@ async function rasterizePages(
     body: HTMLElement,
     { width, height }: PrintRequest,
 ): Promise<string> {
-    // Metro cannot evaluate the ES build, which it would resolve for the web.
-    const { PDFDocument } = await import('pdf-lib/cjs')
+    const { PDFDocument } = await import('pdf-lib')
     const pdf = await PDFDocument.create()
     for (const page of body.querySelectorAll<HTMLElement>(':scope > *')) {
         const jpeg = await rasterizeElement(page, RASTER_SCALE)
