@@ -9,6 +9,8 @@ import {
 import { expect, test } from '../browser/fixtures'
 import { findLayoutFaults } from '../browser/stampLayoutFaults'
 
+// A test lays out about 800 stamps.
+test.slow()
 test.use({ deviceScaleFactor: 1, isMobile: false })
 
 /** The center of each element, in fractions of its photo. */

@@ -3,6 +3,7 @@ import { MovablePanel } from '../containers/MovablePanel'
 import { PanelSurface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { Row, TextColumn } from '../primitives/flexContainers'
+import { hasSlotExcept } from '../slotPresence'
 import { AddressHeadingSlot } from '../slots/AddressSlot'
 import { DateTimeSlot } from '../slots/dateTimeSlots'
 import { ImageColumn } from '../slots/ImageColumn'
@@ -24,16 +25,20 @@ export function PlainLayout(): ReactNode {
             <MovablePanel maxWidth={95}>
                 <Row isSpread verticalAlignment="flex-end">
                     {isAtEnd && <ImageColumn alignment="flex-start" />}
-                    <TextColumn alignment={isAtEnd ? 'flex-end' : 'flex-start'}>
-                        <PanelSurface>
-                            <DateTimeSlot variant="strong" />
-                            <PositionSlot isHeading />
-                            <AltitudeAndBearingRow variant="strong" />
-                            <AddressHeadingSlot variant="strong" />
-                            <InlineWeatherSlot variant="strong" />
-                            <NotesSlot colorRole="accent" />
-                        </PanelSurface>
-                    </TextColumn>
+                    {hasSlotExcept(stamp, 'logo') && (
+                        <TextColumn
+                            alignment={isAtEnd ? 'flex-end' : 'flex-start'}
+                        >
+                            <PanelSurface>
+                                <DateTimeSlot variant="strong" />
+                                <PositionSlot isHeading />
+                                <AltitudeAndBearingRow variant="strong" />
+                                <AddressHeadingSlot variant="strong" />
+                                <InlineWeatherSlot variant="strong" />
+                                <NotesSlot colorRole="accent" />
+                            </PanelSurface>
+                        </TextColumn>
+                    )}
                     {!isAtEnd && <ImageColumn />}
                 </Row>
             </MovablePanel>

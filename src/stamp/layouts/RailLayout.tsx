@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { MovablePanel } from '../containers/MovablePanel'
 import { PanelOutline } from '../containers/PanelOutline'
-import {
-    createSolidPalette,
-    PanelSurface,
-    Surface,
-} from '../containers/Surface'
+import { createSolidPalette, Surface } from '../containers/Surface'
 import { TopCorners } from '../containers/TopCorners'
 import { WeatherWidget } from '../containers/WeatherWidget'
 import { Row, TextColumn } from '../primitives/flexContainers'
@@ -19,6 +14,7 @@ import { MapSlot } from '../slots/MapSlot'
 import { InlineWeatherSlot } from '../slots/WeatherSlot'
 import { useStamp } from '../StampContext'
 import { isLastFit } from '../stampFit'
+import { CardLayout } from './CardLayout'
 
 const FIELD_NAMES = [
     'position',
@@ -72,18 +68,9 @@ export function RailLayout(): ReactNode {
     const stamp = useStamp()
     const { fit, unit } = stamp
 
-    // Notes that overflow the widened rail need the whole width.
+    // The card draws nothing without slots, and has the whole width for notes that overflow the widest rail.
     if (!hasAnySlot(stamp) || isLastFit(fit)) {
-        return (
-            <>
-                <TopCorners />
-                <MovablePanel maxWidth={RAIL_WIDTH}>
-                    <PanelSurface>
-                        <RailContent />
-                    </PanelSurface>
-                </MovablePanel>
-            </>
-        )
+        return <CardLayout />
     }
     const width = Math.min(
         (RAIL_WIDTH + fit.overflowCount * WIDTH_INCREMENT) * unit,
