@@ -4,6 +4,7 @@ import type { AppDriver } from './appDriver'
 import { getBoundingBox } from './touch'
 
 export const IMPORT_FIXTURE_DIRECTORY = 'test/fixtures/imports'
+const IMPORT_TIMEOUT_MS = 120_000
 
 export function getButton(page: Page, name: string | RegExp): Locator {
     return page.getByRole('button', { name, exact: true })
@@ -18,6 +19,12 @@ export async function importFixtures(
         fileNames.map((fileName) => `${IMPORT_FIXTURE_DIRECTORY}/${fileName}`),
         () => getButton(page, 'Import from gallery').click(),
     )
+}
+
+export async function waitForImport(page: Page, photoCount: number) {
+    await page
+        .getByText(`${photoCount} photos imported`)
+        .waitFor({ timeout: IMPORT_TIMEOUT_MS })
 }
 
 /** Drags through `points`, which are fractions of the markup canvas. A single point is a tap. */

@@ -3,7 +3,11 @@ import { readPdfPages } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
 import { SMALL_PHONE } from '../browser/phones'
 import { readPixelColors } from '../browser/readPixelColors'
-import { getButton, importFixtures } from '../browser/reportActions'
+import {
+    getButton,
+    importFixtures,
+    waitForImport,
+} from '../browser/reportActions'
 
 const LONG_PRESS_MS = 900
 const CORNER_POINTS = [
@@ -21,7 +25,7 @@ test('prints two imports under their assigned date, 3 March', async ({
     await getButton(page, 'New report').click()
     await getButton(page, 'Manual selection').click()
     await importFixtures(page, app, ['orientation_1.jpg', 'orientation_6.jpg'])
-    await expect(page.getByText('2 photos imported')).toBeVisible()
+    await waitForImport(page, 2)
 
     await getButton(page, /^orientation_1/).click({ delay: LONG_PRESS_MS })
     await page.getByRole('checkbox', { name: 'orientation_6' }).click()
@@ -50,7 +54,7 @@ test('stores imports of all eight EXIF orientations upright', async ({
         app,
         Array.from({ length: 8 }, (_, index) => `orientation_${index + 1}.jpg`),
     )
-    await expect(page.getByText('8 photos imported')).toBeVisible()
+    await waitForImport(page, 8)
 
     const photos = await app.getPhotos()
     expect(photos).toHaveLength(8)

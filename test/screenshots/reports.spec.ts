@@ -4,6 +4,7 @@ import {
     getButton,
     IMPORT_FIXTURE_DIRECTORY,
     importFixtures,
+    waitForImport,
 } from '../browser/reportActions'
 
 /** Imports and exports wait for the photo queue, so pausing it keeps their progress dialog open. */
@@ -40,7 +41,7 @@ test('empty reports and imports', async ({ page, app }) => {
     await app.pickFiles(['dev/scenes/mast.jpg', 'dev/scenes/pylon.jpg'], () =>
         getButton(page, 'Import from gallery').click(),
     )
-    await expect(page.getByText('2 photos imported')).toBeVisible()
+    await waitForImport(page, 2)
     await expect(page.getByText('2 photos imported')).toBeHidden()
     await app.captureState('report-builder/undated')
 

@@ -218,6 +218,18 @@ describe('MarkupScreen', () => {
         ).toBeOnTheScreen()
     })
 
+    it('opens no editor when the original file is missing', async () => {
+        await renderApp({
+            route: '/markup/pier',
+            seedData: ({ photoStore }) =>
+                photoStore.addPhotos([buildPhoto({ id: 'pier' })]),
+        })
+
+        expect(
+            screen.getByText('This photo cannot be marked up'),
+        ).toBeOnTheScreen()
+    })
+
     it('reports an unreadable markup file', async () => {
         await renderApp({
             route: '/markup/pier',

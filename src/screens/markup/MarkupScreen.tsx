@@ -28,6 +28,20 @@ function StatusScreen({ children }: StatusScreenProps): ReactNode {
     )
 }
 
+function UnavailableScreen(): ReactNode {
+    const { t } = useTranslation()
+
+    return (
+        <StatusScreen>
+            <EmptyState
+                icon="image-off-outline"
+                title={t('markup.unavailableTitle')}
+                message={t('markup.unavailableMessage')}
+            />
+        </StatusScreen>
+    )
+}
+
 type LoadState =
     | { readonly status: 'loading' | 'failed' }
     | {
@@ -45,6 +59,9 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
     const { t } = useTranslation()
     const dependencies = useDependencies()
     const [state, setState] = useState<LoadState>({ status: 'loading' })
+    const [hasOriginalFile] = useState(() =>
+        dependencies.fileSystem.hasFile(originalPath),
+    )
     const isLoading = state.status === 'loading'
     const { language } = photo.stampSettings
 
@@ -70,6 +87,9 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
         )
     }, [dependencies, isLoading, language, photo.id])
 
+    if (!hasOriginalFile) {
+        return <UnavailableScreen />
+    }
     if (state.status === 'loaded') {
         return (
             <MarkupEditor
@@ -120,17 +140,11 @@ export function MarkupScreen(): ReactNode {
             </>
         )
     }
-    return (
+    return photo || isFullyLoaded ? (
+        <UnavailableScreen />
+    ) : (
         <StatusScreen>
-            {photo || isFullyLoaded ? (
-                <EmptyState
-                    icon="image-off-outline"
-                    title={t('markup.unavailableTitle')}
-                    message={t('markup.unavailableMessage')}
-                />
-            ) : (
-                <LoadingState />
-            )}
+            <LoadingState />
         </StatusScreen>
     )
 }
