@@ -836,7 +836,7 @@ export const ar: Translation = {
         project: 'المشروع',
         filters: {
             today: 'اليوم',
-            last1: 'آخر يوم',
+            last1: 'آخر 24 ساعة',
             last7: 'آخر 7 أيام',
             last30: 'آخر شهر',
             range: 'فترة مخصصة',

@@ -780,7 +780,7 @@ export const de: Translation = {
         project: 'Projekt',
         filters: {
             today: 'Heute',
-            last1: 'Letzter Tag',
+            last1: 'Letzte 24 Std.',
             last7: 'Letzte 7 Tage',
             last30: 'Letzte 30 Tage',
             range: 'Zeitraum',
