@@ -122,7 +122,6 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
 }
 
 export function MarkupScreen(): ReactNode {
-    const { t } = useTranslation()
     const { id } = useLocalSearchParams<{ id: string }>()
     const photo = usePhoto(id)
     const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
