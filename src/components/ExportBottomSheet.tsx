@@ -114,6 +114,17 @@ export function ExportBottomSheet({
             title={t('exports.title', { count: photos.length })}
             onDismiss={onClose}
         >
+            {requiredBytes !== null && (
+                <View style={styles.message}>
+                    <Notice
+                        tone="warning"
+                        icon="alert-outline"
+                        text={t('exports.notEnoughSpace', {
+                            size: formatByteCount(requiredBytes, t),
+                        })}
+                    />
+                </View>
+            )}
             {FORMAT_CHOICES.map(({ format, icon, requiresPosition }) => {
                 const description = joinParts([
                     t(`exports.${format}.description`),
@@ -132,24 +143,15 @@ export function ExportBottomSheet({
                     />
                 )
             })}
-            <View style={styles.messages}>
-                {!hasPosition && (
+            {!hasPosition && (
+                <View style={styles.message}>
                     <Footnote>{t('exports.noPositions')}</Footnote>
-                )}
-                {requiredBytes !== null && (
-                    <Notice
-                        tone="warning"
-                        icon="alert-outline"
-                        text={t('exports.notEnoughSpace', {
-                            size: formatByteCount(requiredBytes, t),
-                        })}
-                    />
-                )}
-            </View>
+                </View>
+            )}
         </AppBottomSheet>
     )
 }
 
 const styles = StyleSheet.create({
-    messages: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+    message: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
 })

@@ -1,5 +1,5 @@
-import { buf as computeCrc32 } from 'crc-32'
 import { strToU8, Zip, type ZipInputFile } from 'fflate'
+import { computeCrc32 } from './crc32'
 
 export interface ZipWriter {
     /** Resolves once the entry is written, so only one entry is in memory at a time. */
@@ -11,6 +11,10 @@ export interface ZipWriter {
 }
 
 const COMPRESSION_METHOD_STORED = 0
+/** With the default host, MS-DOS, Info-ZIP's unzip ignores the UTF-8 flag and garbles names outside ASCII. */
+const HOST_SYSTEM_UNIX = 3
+/** The Unix mode of a regular file, in the upper 16 bits. */
+const FILE_ATTRIBUTES = 0o100644 * 2 ** 16
 
 /** Streams an archive of stored entries to `writeBytes`. JPEG data does not compress further. */
 export function createZipWriter(
@@ -34,12 +38,14 @@ export function createZipWriter(
         addEntry: async (path, content) => {
             const bytes =
                 typeof content === 'string' ? strToU8(content) : content
-            // Without a JIT, crc-32 is faster than the CRC in fflate's ZipPassThrough.
+            // Unlike ZipPassThrough, a ZipInputFile accepts a precomputed CRC.
             const entry: ZipInputFile = {
                 filename: path,
                 size: bytes.length,
-                crc: computeCrc32(bytes) >>> 0,
+                crc: computeCrc32(bytes),
                 compression: COMPRESSION_METHOD_STORED,
+                os: HOST_SYSTEM_UNIX,
+                attrs: FILE_ATTRIBUTES,
             }
             zip.add(entry)
             entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true)

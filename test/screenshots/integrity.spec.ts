@@ -34,6 +34,14 @@ test('the integrity card and the history', async ({ app, page }) => {
     })
     await expect(page.getByText(/^Changed since/)).toBeVisible()
     await app.captureState('integrity/changed')
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click()
+    await page.evaluate((path) => {
+        window.trigpoint.dependencies.fileSystem.deleteFile(path)
+    }, STAMPED_PATH)
+    await app.pushRoute('/photo/sample-1')
+    await page.getByText('No file to check').scrollIntoViewIfNeeded()
+    await app.captureState('integrity/missing')
 })
 
 test('the photo verification screen', async ({ app, page }, testInfo) => {

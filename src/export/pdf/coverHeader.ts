@@ -1,19 +1,41 @@
 import type { Company } from '../../domain/company'
 import { formatDate } from '../../domain/dateTime'
-import { createColumn, createRow, createText, type Box } from './boxes'
+import {
+    createColumn,
+    createRow,
+    createText,
+    type Box,
+    type TextStyle,
+} from './boxes'
 import type { ReportContext, Volume } from './pageLayout'
 import { formatNumberRanges } from './plotMarkers'
 import { wrapText } from './textMetrics'
 
 const LOGO_HEIGHT = 48
 const COMPANY_WIDTH = 340
-const MAX_TITLE_LINE_COUNT = 3
+const MAX_NAME_LINE_COUNT = 3
+const NAME_SCALES = [1, 0.8]
+const MIN_NAME_SCALE = 0.63
 const STATISTIC_GAP = 10
 const STATISTIC_PADDING = 14
 
 function listDates({ reportPhotos }: Volume): string[] {
     const dates = new Set(reportPhotos.map(({ date }) => date))
     return [...dates].filter((date) => date !== null)
+}
+
+/** Reduces the font size of a title or name that would exceed `MAX_NAME_LINE_COUNT` lines. */
+function createName(text: string, width: number, style: TextStyle): Box | null {
+    const scaleStyle = (scale: number): TextStyle => ({
+        ...style,
+        fontSize: style.fontSize * scale,
+    })
+    const fittingScale = NAME_SCALES.find(
+        (scale) =>
+            wrapText(text, width, scaleStyle(scale)).length <=
+            MAX_NAME_LINE_COUNT,
+    )
+    return createText(text, width, scaleStyle(fittingScale ?? MIN_NAME_SCALE))
 }
 
 function createLetterhead(
@@ -31,11 +53,11 @@ function createLetterhead(
         authorName.trim() && t('pdf.preparedBy', { name: authorName })
     const names = createColumn(
         [
-            createText(companyName, COMPANY_WIDTH, {
+            createName(companyName, COMPANY_WIDTH, {
                 fontSize: 12,
                 isBold: true,
             }),
-            createText(author, COMPANY_WIDTH, { fontSize: 10 }),
+            createName(author, COMPANY_WIDTH, { fontSize: 10 }),
         ],
         { className: 'end', width: COMPANY_WIDTH, gap: 2 },
     )
@@ -45,13 +67,6 @@ function createLetterhead(
 function createTitle(context: ReportContext, volume: Volume): Box {
     const { options, language, t } = context
     const width = context.layout.contentWidth
-    const titleFont = [30, 24]
-        .map((fontSize) => ({ fontSize, isBold: true }))
-        .find(
-            (font) =>
-                wrapText(options.title, width, font).length <=
-                MAX_TITLE_LINE_COUNT,
-        ) ?? { fontSize: 19, isBold: true }
     const dateRange = listDates(volume)
         .filter((_, index, dates) => index === 0 || index === dates.length - 1)
         .map((date) => formatDate(date, language, 'long'))
@@ -65,8 +80,8 @@ function createTitle(context: ReportContext, volume: Volume): Box {
 
     return createColumn(
         [
-            createText(options.projectName, width, accentStyle),
-            createText(options.title, width, titleFont),
+            createName(options.projectName, width, accentStyle),
+            createName(options.title, width, { fontSize: 30, isBold: true }),
             createText(dateRange, width, { fontSize: 13, className: 'muted' }),
             volume.volumeCount > 1
                 ? createText(volumeLabel, width, accentStyle)
