@@ -5,6 +5,7 @@ import type { Photo } from '../../domain/photo'
 import type { PhotoSection } from '../../domain/photoFilter'
 import { SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import { DateSectionHeader } from '../DateSectionHeader'
+import { FlashListCell } from '../FlashListCell'
 import { buildGridItems, type GridItem } from './gridItems'
 import { PhotoTile } from './PhotoTile'
 
@@ -102,6 +103,7 @@ export function PhotoGrid({
             ref={listRef}
             testID="photo-grid"
             data={items}
+            CellRendererComponent={FlashListCell}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.type}
             renderItem={({ item }) =>

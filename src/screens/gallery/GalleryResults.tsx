@@ -56,10 +56,12 @@ export function GalleryResults({
 
     return (
         <PhotoGrid
+            // Route parameters change in an interruptible render, which must not shrink a mounted FlashList.
+            key={JSON.stringify({ ...filter, query: undefined })}
             sections={sections}
             columnCount={width < WIDE_WINDOW_WIDTH ? 3 : 5}
             selectedIds={selection.selectedIds}
-            scrollResetKey={JSON.stringify(filter)}
+            scrollResetKey={filter.query}
             header={!isSearchOpen && <SyncScanNotice />}
             footer={isLoading && !isTruncated && <LoadingState />}
             onPhotoPress={

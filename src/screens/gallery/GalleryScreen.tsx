@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router'
-import { useDeferredValue, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AdSlot } from '../../components/AdSlot'
 import { HeaderAction, MenuAction } from '../../components/HeaderAction'
@@ -31,7 +31,8 @@ export function GalleryScreen(): ReactNode {
     const scopeSheet = useDisclosure()
     // `null` while the search field is closed.
     const [searchText, setSearchText] = useState<string | null>(null)
-    const query = useDeferredValue(searchText?.trim() ?? '')
+    // Not deferred: FlashList mutates its layout while rendering, so an interrupted render is unsafe.
+    const query = searchText?.trim()
     const filter = {
         category,
         projectName,

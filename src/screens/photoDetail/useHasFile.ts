@@ -6,7 +6,7 @@ import { useDependencies } from '../../context/DependenciesContext'
 export function useHasFile(path: string | null): boolean {
     const { fileSystem, photoStore } = useDependencies()
 
-    function subscribe(onChange: () => void): () => void {
+    function subscribeToChanges(onChange: () => void): () => void {
         const unsubscribeFromLibrary = photoStore.subscribe(onChange)
         const appStateSubscription = AppState.addEventListener(
             'change',
@@ -19,7 +19,7 @@ export function useHasFile(path: string | null): boolean {
     }
 
     return useSyncExternalStore(
-        subscribe,
+        subscribeToChanges,
         () => path !== null && fileSystem.hasFile(path),
     )
 }

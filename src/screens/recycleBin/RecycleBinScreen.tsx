@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { EmptyState, LoadingState } from '../../components/EmptyState'
+import { FlashListCell } from '../../components/FlashListCell'
 import { Notice } from '../../components/Notice'
 import { SelectionHeader } from '../../components/photoGrid/SelectionHeader'
 import { usePhotoSelection } from '../../components/photoGrid/usePhotoSelection'
@@ -80,6 +81,7 @@ export function RecycleBinScreen(): ReactNode {
         >
             <FlashList
                 data={photos}
+                CellRendererComponent={FlashListCell}
                 keyExtractor={({ id }) => id}
                 ListHeaderComponent={
                     <View style={styles.header}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { EmptyState, LoadingState } from '../../components/EmptyState'
+import { FlashListCell } from '../../components/FlashListCell'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { Section, SectionTitle } from '../../components/Section'
@@ -139,6 +140,7 @@ export function SyncScanScreen(): ReactNode {
                     ...buildSectionItems(t('syncScan.failed'), failedPhotos),
                     ...buildSectionItems(t('syncScan.waiting'), waitingPhotos),
                 ]}
+                CellRendererComponent={FlashListCell}
                 keyExtractor={(item) =>
                     typeof item === 'string' ? item : item.id
                 }
