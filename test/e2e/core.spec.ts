@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import type { AppDriver } from '../browser/appDriver'
 import { listPdfImages, readPdfPages, runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { getButton } from '../browser/reportActions'
+import { getButton, IMPORT_FIXTURE_DIRECTORY } from '../browser/reportActions'
 
 async function takePhoto(page: Page, app: AppDriver, note: string) {
     await expect(page.getByTestId('live-stamp')).toContainText('Bridge Street')
@@ -69,3 +69,15 @@ for (const { width, height } of [
         ).toBe(`${width}x${height}`)
     })
 }
+
+test('an image file in the camera is captured upright and cropped to 4:3', async ({
+    app,
+    page,
+}) => {
+    await app.open('/')
+    await app.setCameraImage(`${IMPORT_FIXTURE_DIRECTORY}/orientation_6.jpg`)
+
+    await takePhoto(page, app, 'Pump 3')
+
+    expect(await app.getPhotos()).toMatchObject([{ width: 213, height: 160 }])
+})
