@@ -3,8 +3,11 @@ import 'tsx/cjs'
 import type { ConfigContext, ExpoConfig } from 'expo/config'
 import path from 'node:path'
 import { version } from './package.json'
+import { APP_NAME } from './src/domain/appName'
+import { LANGUAGES } from './src/domain/languages'
 import { BUNDLED_SOUND_IDS } from './src/domain/reminder'
-import { remindersText as en } from './src/i18n/locales/en/reminders'
+import { en } from './src/i18n/locales/en'
+import { TRANSLATIONS } from './src/i18n/translations'
 
 const APPLICATION_ID = 'app.trigpoint.camera'
 /** Increase it for each upload to a store. */
@@ -118,6 +121,21 @@ function createPlugins(resolvePath: ResolvePath): ExpoConfig['plugins'] {
     ]
 }
 
+function createIosLocales(): ExpoConfig['locales'] {
+    const entries = LANGUAGES.map((language) => {
+        const { camera, location, photoLibrary, photoLibraryAdd } =
+            TRANSLATIONS[language].iosPermissions
+        const ios = {
+            NSCameraUsageDescription: camera,
+            NSLocationWhenInUseUsageDescription: location,
+            NSPhotoLibraryUsageDescription: photoLibrary,
+            NSPhotoLibraryAddUsageDescription: photoLibraryAdd,
+        }
+        return [language === 'zh' ? 'zh-Hans' : language, { ios }] as const
+    })
+    return Object.fromEntries(entries)
+}
+
 export default function createAppConfig({
     projectRoot,
 }: Pick<ConfigContext, 'projectRoot'>): ExpoConfig {
@@ -126,7 +144,7 @@ export default function createAppConfig({
         `${path.relative(projectRoot, __dirname) || '.'}/${repositoryPath}`
 
     return {
-        name: 'Trigpoint',
+        name: APP_NAME,
         slug: 'trigpoint',
         scheme: 'trigpoint',
         version,
@@ -156,6 +174,7 @@ export default function createAppConfig({
             // A device backup includes the photos, so it must include their records too.
             infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
         },
+        locales: createIosLocales(),
         plugins: createPlugins(resolvePath),
         extra: { mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN },
     }

@@ -6,7 +6,7 @@ import type {
 } from '../../src/services/reminderScheduler'
 import type { Controllable } from './watchState'
 
-export interface FakeNotification extends NotificationText {
+interface FakeNotification extends NotificationText {
     readonly id: string
     readonly photoId: string
     readonly fireAt: string

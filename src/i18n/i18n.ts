@@ -1,6 +1,8 @@
+import './pluralRules'
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next'
-import type { Language } from '../domain/languages'
-import { en } from './locales/en'
+import { LANGUAGES, type Language } from '../domain/languages'
+import type { en } from './locales/en'
+import { TRANSLATIONS } from './translations'
 
 declare module 'i18next' {
     interface CustomTypeOptions {
@@ -13,7 +15,12 @@ export function createI18n(): I18n {
     void i18n.init({
         lng: 'en',
         fallbackLng: 'en',
-        resources: { en: { translation: en } },
+        resources: Object.fromEntries(
+            LANGUAGES.map((language) => [
+                language,
+                { translation: TRANSLATIONS[language] },
+            ]),
+        ),
         initAsync: false,
         // React and the export writers escape text themselves.
         interpolation: { escapeValue: false },
