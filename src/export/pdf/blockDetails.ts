@@ -17,7 +17,7 @@ const MAX_NOTE_LINE_COUNT = 10
 /** A note that wraps to more lines than this is printed as body text. */
 const MAX_HEADLINE_LINE_COUNT = 3
 
-export interface DetailsStyle {
+interface DetailsStyle {
     readonly width: number
     readonly fontSize: number
     /** Above and below each field. */

@@ -9,7 +9,7 @@ import type { ImageUris, ReportContext } from './pageLayout'
 const COLUMN_GAP = 20
 
 /** The share of a page. A `half` block has its picture beside the text; the others have it above. */
-export type BlockSize = 'quarter' | 'half' | 'full'
+type BlockSize = 'quarter' | 'half' | 'full'
 
 const BLOCK_SIZES = {
     quarter: { blocksPerPage: 4, pictureGap: 8, minPictureHeight: 100 },

@@ -18,7 +18,7 @@ interface Projection {
     readonly projectPosition: (position: Coordinates) => Point
 }
 
-export interface ScaleBar {
+interface ScaleBar {
     readonly length: number
     readonly unit: 'meters' | 'kilometers' | 'feet' | 'miles'
     /** In points. */

@@ -14,7 +14,7 @@ interface NumberRange {
     last: number
 }
 
-export interface NumberedPoint extends Point {
+interface NumberedPoint extends Point {
     readonly number: number
     readonly isMocked: boolean
 }

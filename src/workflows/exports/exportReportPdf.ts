@@ -128,7 +128,7 @@ export async function exportReportPdf(
             `photos.length must be in [1, ${MAX_REPORT_PHOTO_COUNT}], received ${photos.length}`,
         )
     }
-    const locale = await getExportLocale(dependencies)
+    const locale = getExportLocale(dependencies)
     const title = options.title.trim() || locale.t('pdf.defaultTitle')
     const context = {
         ...locale,

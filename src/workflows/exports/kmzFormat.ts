@@ -9,7 +9,7 @@ async function writeKmzEntries(
     dependencies: Dependencies,
     { job, photos, addEntry, onPhotoWritten }: ArchivePart,
 ): Promise<Photo[]> {
-    const locale = await getExportLocale(dependencies)
+    const locale = getExportLocale(dependencies)
     await addEntry('doc.kml', buildKml(job.name, photos, locale))
 
     for (const exportPhoto of photos) {
