@@ -3,20 +3,47 @@ import { listPhotoPaths, type PhotoEntry } from '../../domain/backup'
 import { mergeByKey } from '../../domain/merge'
 import type { Photo } from '../../domain/photo'
 import type { FileSystem } from '../../services/fileSystem'
+import type { BackupCatalog } from './backupCatalog'
 import { backUpFiles, findBackupFile, type BatchTarget } from './backupFiles'
 import type { ExternalTree } from './externalTree'
 
-export function isPhotoBackedUp(
+const PHOTOS_PER_TASK = 50
+
+function isPhotoBackedUp(
     root: ExternalTree,
     photo: Photo,
     entry: PhotoEntry | undefined,
 ): boolean {
+    // Another device has backed up a later edit of this photo.
+    if (entry && entry.photo.edits.length > photo.edits.length) {
+        return true
+    }
     return (
         entry !== undefined &&
         isEqual(entry.photo, photo) &&
         entry.files.length === listPhotoPaths(photo).length &&
         entry.files.every((file) => findBackupFile(root, file))
     )
+}
+
+/** Yields to the event loop regularly, because listing an external directory is synchronous. */
+export async function findChangedPhotos(
+    root: ExternalTree,
+    { photoEntries }: BackupCatalog,
+    photos: readonly Photo[],
+    signal: AbortSignal,
+): Promise<Photo[]> {
+    const changedPhotos: Photo[] = []
+    for (const [index, photo] of photos.entries()) {
+        if (!isPhotoBackedUp(root, photo, photoEntries.get(photo.id))) {
+            changedPhotos.push(photo)
+        }
+        if ((index + 1) % PHOTOS_PER_TASK === 0) {
+            await new Promise((resolve) => setTimeout(resolve))
+            signal.throwIfAborted()
+        }
+    }
+    return changedPhotos
 }
 
 /**

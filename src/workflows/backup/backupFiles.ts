@@ -1,4 +1,5 @@
 import type { BackupFile } from '../../domain/backup'
+import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
 import type { ExternalFile } from '../../services/directoryPicker'
 import type { FileSystem } from '../../services/fileSystem'
 import { createTemporaryPath } from '../storage/temporaryFiles'
@@ -49,7 +50,7 @@ export async function backUpFiles(
     return files
 }
 
-/** Copies `source` to a temporary path. Resolves with `null` if it is missing or does not have `sha256`. */
+/** Copies `source` to a temporary path. Resolves with `null` if it is missing, is unreadable or does not have `sha256`. */
 export async function stageVerifiedFile(
     fileSystem: FileSystem,
     source: ExternalFile | undefined,
@@ -59,9 +60,19 @@ export async function stageVerifiedFile(
         return null
     }
     const stagedPath = createTemporaryPath('staged')
-    await fileSystem.copyExternalFile(source.uri, stagedPath)
-    if ((await fileSystem.hashFile(stagedPath)) === sha256) {
-        return stagedPath
+    try {
+        await fileSystem.copyExternalFile(source.uri, stagedPath)
+        if ((await fileSystem.hashFile(stagedPath)) === sha256) {
+            return stagedPath
+        }
+    } catch (error) {
+        // On a full disk the fault is not in the backup, so the file must not be reported as damaged.
+        if (
+            (fileSystem.getAvailableBytes() ?? Infinity) <
+            MIN_CAPTURE_STORAGE_BYTES
+        ) {
+            throw error
+        }
     }
     fileSystem.deleteFile(stagedPath)
     return null

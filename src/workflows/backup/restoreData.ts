@@ -3,10 +3,9 @@ import {
     isPathSegment,
     type DataSnapshot,
 } from '../../domain/backup'
-import { mergeByKey, replaceDefaults } from '../../domain/merge'
+import { mergeByKey } from '../../domain/merge'
 import type { Report } from '../../domain/report'
 import { LOGOS_DIRECTORY, REPORTS_DIRECTORY } from '../../domain/storagePaths'
-import type { PersistedStore } from '../../stores/persistedStore'
 import type { Dependencies } from '../dependencies'
 import { findBackupFile, stageVerifiedFile } from './backupFiles'
 import type { ExternalTree } from './externalTree'
@@ -22,32 +21,11 @@ function hasSafeReportPaths({ id, pdfPaths }: Report): boolean {
     )
 }
 
-function restoreDefaultFields<State extends object>(
-    store: PersistedStore<State>,
-    incoming: State,
-): Promise<void> {
-    return store.updateState(
-        replaceDefaults(store.getState(), incoming, store.getInitialState()),
-    )
-}
-
 async function restoreStores(
-    dependencies: Dependencies,
+    { noteStore, projectStore, reportDraftStore }: Dependencies,
     snapshot: DataSnapshot,
 ): Promise<void> {
-    const { fileSystem, noteStore, projectStore, reportDraftStore } =
-        dependencies
-    const { company, draft } = snapshot
-    const hasLogo =
-        company.logoPath !== null &&
-        isChildPath(LOGOS_DIRECTORY, company.logoPath) &&
-        fileSystem.hasFile(company.logoPath)
-
-    await restoreDefaultFields(dependencies.settingsStore, snapshot.settings)
-    await restoreDefaultFields(
-        dependencies.companyStore,
-        hasLogo ? company : { ...company, logoPath: null },
-    )
+    const { draft } = snapshot
     if (
         draft &&
         isPathSegment(draft.id) &&
@@ -69,14 +47,12 @@ async function restoreStores(
     )
     await noteStore.updateState({
         notes: notes.map((note, order) => ({ ...note, order })),
-        selectedNoteId:
-            noteStore.getState().selectedNoteId ?? snapshot.selectedNoteId,
     })
 }
 
 /**
- * Adds the notes, projects, reports and logos that the device lacks, and each setting that the user has
- * not changed on it. Resolves with the names of the files and reports that were damaged or refused.
+ * Adds the notes, projects, reports and logos that the device lacks.
+ * Resolves with the names of the files and reports that were damaged or refused.
  */
 export async function restoreData(
     dependencies: Dependencies,

@@ -6,6 +6,7 @@ import {
 } from '../../domain/backup'
 import { getCurrentSha256 } from '../../domain/integrity'
 import { needsRender, type Photo } from '../../domain/photo'
+import { getDaysRemaining } from '../../domain/recycleBin'
 import { getStampedPath, getThumbnailPath } from '../../domain/storagePaths'
 import type { FileSystem } from '../../services/fileSystem'
 import type { Dependencies } from '../dependencies'
@@ -102,6 +103,13 @@ async function repairPhoto(
     }
 }
 
+/** Restarts an expired recycle bin period, since the photo would otherwise be purged at the next start. */
+function getRestoredDeletionTime(photo: Photo): string | null {
+    const isExpired =
+        photo.deletedAt !== null && getDaysRemaining(photo, Date.now()) === 0
+    return isExpired ? new Date().toISOString() : photo.deletedAt
+}
+
 async function addPhoto(
     dependencies: Dependencies,
     root: ExternalTree,
@@ -111,6 +119,7 @@ async function addPhoto(
     const renamed = {
         ...entry.photo,
         fileName: findUniqueFileName(dependencies, entry.photo),
+        deletedAt: getRestoredDeletionTime(entry.photo),
     }
     const stagedPaths = await stageMissingFiles(
         fileSystem,

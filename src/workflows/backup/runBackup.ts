@@ -16,7 +16,7 @@ import {
     readCatalog,
 } from './backupCatalog'
 import { backUpData } from './backUpData'
-import { backUpPhoto, isPhotoBackedUp } from './backUpPhoto'
+import { backUpPhoto, findChangedPhotos } from './backUpPhoto'
 import { createExternalTree } from './externalTree'
 
 /** Bounds the work that a kill loses, and the directory size, in which a copy on Android is linear. */
@@ -39,10 +39,7 @@ export async function runBackup(
 
     await photoStore.waitForAllShards()
     const photos = getAllPhotos(photoStore.getState())
-    const changedPhotos = photos.filter(
-        (photo) =>
-            !isPhotoBackedUp(root, photo, catalog.photoEntries.get(photo.id)),
-    )
+    const changedPhotos = await findChangedPhotos(root, catalog, photos, signal)
     const entries: PhotoEntry[] = []
 
     for (

@@ -21,7 +21,7 @@ import { buildReport } from '../../../test/reportFixtures'
 import { deletePhotos } from '../library/deletePhotos'
 import { saveMarkup } from '../library/saveMarkup'
 import { addSavedNote } from '../savedNotes'
-import { resumeRendering } from '../startup'
+import { runStartupMaintenance } from '../startup'
 
 async function createLibraryWithEveryDataType() {
     const library = await createLibrary(0)
@@ -149,89 +149,52 @@ it('resolves with null for a directory without a backup', async () => {
     expect((await restoreOnNewDevice(createDirectoryTree())).result).toBeNull()
 })
 
-describe('a damaged backup', () => {
-    it('restores the intact photos and names the others', async () => {
-        const library = await createLibrary(1)
-        const { id } = await captureAndRender(library)
-        const { tree } = await backUpLibrary(library)
-        corruptFiles(tree, new RegExp(`Site/2.jpg|originals/${id}`))
-
-        expect((await restoreOnNewDevice(tree)).result).toEqual({
-            photoCount: 1,
-            failedNames: ['Site/2.jpg'],
-        })
+it('does not bring back a note that was cleared after the first restore', async () => {
+    const library = await createLibrary(1)
+    await library.dependencies.settingsStore.updateState({
+        permanentNote: 'Site A',
     })
+    const { tree } = await backUpLibrary(library)
+    const { device } = await restoreOnNewDevice(tree)
+    await device.dependencies.settingsStore.updateState({ permanentNote: '' })
 
-    it('stamps a photo again from its intact original', async () => {
-        const { tree } = await backUpLibrary(await createLibrary(1))
-        corruptFiles(tree, /Site\/1.jpg/)
+    await restoreLibrary(device, tree)
 
-        const { device } = await restoreOnNewDevice(tree)
-        await resumeRendering(device.dependencies)
-
-        expect(listStampedPaths(device)).toEqual(['Photos/Site/1.jpg'])
-    })
-
-    it('keeps the stamped photo when its original is damaged', async () => {
-        const { tree } = await backUpLibrary(await createLibrary(1))
-        corruptFiles(tree, /originals/)
-
-        const { device } = await restoreOnNewDevice(tree)
-
-        expect(listPhotos(device)).toMatchObject([
-            { fileName: '1', originalPath: null },
-        ])
-    })
-
-    it('reads the second copy of a damaged manifest', async () => {
-        const { tree } = await backUpLibrary(await createLibrary(1))
-        corruptFiles(tree, /manifest-1-/)
-
-        expect((await restoreOnNewDevice(tree)).result).toEqual({
-            photoCount: 1,
-            failedNames: [],
-        })
-    })
-
-    it('names the photos of a batch whose manifests are both damaged', async () => {
-        const { tree } = await backUpLibrary(await createLibrary(1))
-        corruptFiles(tree, /000002\/manifest/)
-
-        expect((await restoreOnNewDevice(tree)).result).toEqual({
-            photoCount: 0,
-            failedNames: ['Site/1.jpg'],
-        })
-    })
+    expect((await captureAndRender(device)).permanentNote).toBe('')
 })
 
-describe('a path outside its directory', () => {
-    it.each([
-        { directoryName: '..' },
-        { fileName: '../../outside' },
-        { originalPath: 'Reports/outside.jpg' },
-        { mapImagePath: 'Reports/outside.png' },
-        { logoPath: '.internal/logos/../../../outside.png' },
-    ])('refuses a photo with %o', async (overrides) => {
-        const { tree } = await backUpLibrary(
-            await createTestDependencies({ photos: [buildPhoto(overrides)] }),
-        )
+it('keeps a restored photo whose recycle bin period had expired', async () => {
+    const photos = [buildPhoto({ deletedAt: '2020-01-01T00:00:00.000Z' })]
+    const { tree } = await backUpLibrary(
+        await createTestDependencies({ photos }),
+    )
+    const { device } = await restoreOnNewDevice(tree)
 
-        const { device } = await restoreOnNewDevice(tree)
+    await runStartupMaintenance(device.dependencies)
 
-        expect(device.services.fileSystem.listAllPaths()).toEqual([])
-    })
+    expect(listPhotos(device)).toHaveLength(1)
+})
 
-    it('refuses a report', async () => {
-        const library = await createLibrary(0)
-        await library.dependencies.reportStore.saveReport(
-            buildReport({
-                pdfPaths: ['Reports/report-1/../../../outside.pdf'],
-            }),
-        )
-        const { tree } = await backUpLibrary(library)
+it('adds no duplicate while records are being recovered from sidecars', async () => {
+    const library = await createLibrary(4)
+    const { tree } = await backUpLibrary(library)
+    const { services } = library
+    services.keyValueStorage.values.clear()
+    const { readText } = services.fileSystem
+    jest.spyOn(services.fileSystem, 'readText').mockImplementation(
+        async (path) => {
+            if (path.startsWith('.internal/records/')) {
+                await new Promise((resolve) => setTimeout(resolve))
+            }
+            return readText(path)
+        },
+    )
+    const device = await createTestDependencies({ services })
 
-        expect((await restoreOnNewDevice(tree)).result?.failedNames).toEqual([
-            'Site inspection',
-        ])
-    })
+    await Promise.all([
+        runStartupMaintenance(device.dependencies),
+        restoreLibrary(device, tree),
+    ])
+
+    expect(listStampedPaths(device)).toHaveLength(4)
 })

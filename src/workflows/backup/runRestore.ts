@@ -13,6 +13,7 @@ import {
 } from './backupCatalog'
 import { restoreData, restoreReminders } from './restoreData'
 import { restorePhotoEntry } from './restorePhotoEntry'
+import { restorePreferences } from './restorePreferences'
 
 /** The photos in unreadable batches that no readable manifest describes, or the manifest of such a batch without photos. */
 function listUndescribedNames({
@@ -60,6 +61,7 @@ export async function runRestore(
     for (const snapshot of catalog.snapshots) {
         failedNames.push(...(await restoreData(dependencies, root, snapshot)))
     }
+    await restorePreferences(dependencies, catalog)
 
     // Oldest first, so that the newest shard holds the newest photos.
     const entries = [...catalog.photoEntries.values()].sort((first, second) =>

@@ -1,5 +1,6 @@
 import { readJsonFile, STAGING_SUFFIX } from '../../db/jsonFile'
 import { PhotoSchema, type Photo } from '../../domain/photo'
+import { includeReferencedProjects } from '../../domain/projects'
 import { getSidecarPath, SIDECARS_DIRECTORY } from '../../domain/storagePaths'
 import { advanceSequenceCounters } from '../capture/sequenceNumbers'
 import type { Dependencies } from '../dependencies'
@@ -29,6 +30,24 @@ async function readLostRecords({
     )
 }
 
+/** Resolves with the number of records added. Their projects are added too. */
+async function addLostRecords(dependencies: Dependencies): Promise<number> {
+    const { photoStore, projectStore } = dependencies
+    const photos = await readLostRecords(dependencies)
+    const projectNames = new Set(
+        photos.flatMap(({ projectName }) => projectName ?? []),
+    )
+    await projectStore.updateState({
+        projects: includeReferencedProjects(
+            projectStore.getState().projects,
+            projectNames,
+        ),
+    })
+    await advanceSequenceCounters(dependencies, photos)
+    await photoStore.addPhotos(photos)
+    return photos.length
+}
+
 /**
  * Rebuilds missing records from the files. Listing every file is linear in the library size, so it
  * happens only for a new, empty or damaged database, and at each start until it has succeeded.
@@ -47,16 +66,17 @@ export async function recoverPhotos(dependencies: Dependencies): Promise<void> {
         return
     }
 
-    const lostRecords = await readLostRecords(dependencies)
-    if (newKeys.length > 0 || lostRecords.length > 0) {
+    // Keeps the recovery due if it is interrupted after the first records are added.
+    await recoveryStore.updateState({ hasScannedFiles: false })
+    // The queue makes a concurrent restore wait, which would otherwise add the same ids.
+    const recoveredCount = await dependencies.photoQueue.add(() =>
+        addLostRecords(dependencies),
+    )
+    if (newKeys.length > 0 || recoveredCount > 0) {
         unreadableDataStore.setState(({ keys }) => ({
             keys: [...keys, 'photos'],
         }))
     }
-    // Keeps the recovery due if it is interrupted after the first records are added.
-    await recoveryStore.updateState({ hasScannedFiles: false })
-    await advanceSequenceCounters(dependencies, lostRecords)
-    await photoStore.addPhotos(lostRecords)
     await recoveryStore.updateState({
         hasScannedFiles: await recoverOrphanFiles(dependencies),
         reportedShardKeys: [...damagedKeys],
