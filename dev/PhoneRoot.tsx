@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { App } from '../src/App'
 import { useDependencies } from '../src/context/DependenciesContext'
+import { memoizeByIdentity } from '../src/domain/memoize'
 import { createDeviceServices } from '../src/services/device/createDeviceServices'
 import type { Services } from '../src/services/services'
 import { ProvidersSection } from './panel/ProvidersSection'
@@ -13,11 +14,11 @@ import { loadSimulator } from './simulator/loadSimulator'
 import type { Simulator } from './simulator/simulator'
 import { useAsyncValue } from './useAsyncValue'
 
-function createPhoneServices(simulator: Simulator): Services {
+const getPhoneServices = memoizeByIdentity((simulator: Simulator): Services => {
     const services = createDeviceServices()
     const fileSystem = addLinkedSampleFiles(services.fileSystem)
     return applySimulator({ ...services, fileSystem }, simulator)
-}
+})
 
 interface ControlsConnectorProps {
     readonly simulator: Simulator
@@ -52,7 +53,7 @@ export function PhoneRoot(): ReactNode {
     return (
         <SimulatorLayout panel={panel}>
             {simulator && (
-                <App services={createPhoneServices(simulator)}>
+                <App services={getPhoneServices(simulator)}>
                     <ControlsConnector
                         simulator={simulator}
                         onConnect={setControls}

@@ -1,5 +1,6 @@
 import { hasStampedFile, needsSync, type Photo } from './photo'
-import { memoizeByIdentity, type PhotoDay } from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
+import type { PhotoDay } from './photoLibrary'
 import { parseSearchTerms, searchPhotoDay } from './photoSearch'
 
 export const PHOTO_CATEGORIES = ['all', 'pending', 'imported'] as const

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from './memoize'
 import { hasStampedFile, needsSync, type Photo } from './photo'
 
 /** All records of one `localDate`, newest first, including those in the recycle bin. */
@@ -10,21 +11,6 @@ export interface PhotoLibrary {
     /** Newest first. A change replaces only the affected day, so derived values are cached per day. */
     readonly days: readonly PhotoDay[]
     readonly isFullyLoaded: boolean
-}
-
-/** Caches `computeValue` by the identity of its argument. */
-export function memoizeByIdentity<Key extends object, Value extends object>(
-    computeValue: (key: Key) => Value,
-): (key: Key) => Value {
-    const values = new WeakMap<Key, Value>()
-    return (key) => {
-        let value = values.get(key)
-        if (!value) {
-            value = computeValue(key)
-            values.set(key, value)
-        }
-        return value
-    }
 }
 
 /** Creates a store selector that re-filters only changed days and returns a stable array, newest first. */

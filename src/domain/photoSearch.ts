@@ -1,5 +1,6 @@
 import type { Photo } from './photo'
-import { memoizeByIdentity, type PhotoDay } from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
+import type { PhotoDay } from './photoLibrary'
 
 /** The number of records after which `indexNextDays` returns. */
 const INDEX_BATCH_SIZE = 1000

@@ -1,9 +1,6 @@
 import type { Photo } from './photo'
-import {
-    memoizeByIdentity,
-    type PhotoDay,
-    type PhotoLibrary,
-} from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
+import type { PhotoDay, PhotoLibrary } from './photoLibrary'
 
 export interface PhotoSummary {
     readonly photoCount: number

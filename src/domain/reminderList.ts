@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from './dateTime'
-import { memoizeByIdentity } from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
 import type { Reminder, ReminderState } from './reminder'
 
 /** About 440 KB of JSON, well below the 2 MB that Android can read as one value. */

@@ -1,10 +1,7 @@
 import { getDeviceDateTime, MS_PER_DAY } from './dateTime'
 import type { Photo } from './photo'
-import {
-    memoizeByIdentity,
-    type PhotoDay,
-    type PhotoLibrary,
-} from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
+import type { PhotoDay, PhotoLibrary } from './photoLibrary'
 import type { ReportDraft, ReportFilter } from './report'
 
 export const REPORT_FILTER_TYPES = [

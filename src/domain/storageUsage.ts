@@ -1,8 +1,5 @@
-import {
-    memoizeByIdentity,
-    type PhotoDay,
-    type PhotoLibrary,
-} from './photoLibrary'
+import { memoizeByIdentity } from './memoize'
+import type { PhotoDay, PhotoLibrary } from './photoLibrary'
 
 /** Photos in the recycle bin count only towards `deletedByteCount` and `totalByteCount`. */
 export interface StorageUsage {

@@ -46,6 +46,7 @@ export interface Stores {
     readonly syncScanStore: StoreApi<SyncScanState>
     readonly providerCaches: ProviderCaches
     readonly permissionStore: StoreApi<PermissionStatuses>
+    readonly startupStore: StoreApi<{ readonly isLoaded: boolean }>
     readonly networkStore: StoreApi<{ readonly isOnline: boolean }>
     readonly liveReadingsStore: StoreApi<LiveReadings>
     /** Storage keys that failed to load and that the user has not acknowledged. */
@@ -120,6 +121,7 @@ export function createStores(services: Services): Stores {
             notifications: 'undetermined',
             mediaLibrary: 'undetermined',
         })),
+        startupStore: createStore(() => ({ isLoaded: false })),
         networkStore: createStore(() => ({ isOnline: true })),
         liveReadingsStore: createLiveReadingsStore(),
         unreadableDataStore,

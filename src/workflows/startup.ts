@@ -12,8 +12,11 @@ import { renderPhoto } from './render/renderPhoto'
 
 const selectUnrenderedPhotos = createPhotoSelector(needsRender)
 
-/** Loads what the first screen needs. Its duration does not depend on the library size. */
+/** Loads, once, what the first screen needs. Its duration does not depend on the library size. */
 export async function loadAppState(dependencies: Dependencies): Promise<void> {
+    if (dependencies.startupStore.getState().isLoaded) {
+        return
+    }
     dependencies.fileSystem.deleteDirectory(TEMPORARY_DIRECTORY)
     await Promise.all([
         dependencies.settingsStore.loadState(),
@@ -30,6 +33,7 @@ export async function loadAppState(dependencies: Dependencies): Promise<void> {
         refreshPermissions(dependencies),
     ])
     await applyLanguage(dependencies)
+    dependencies.startupStore.setState({ isLoaded: true })
 }
 
 /** Finishes the transactions and renders that a kill, a full disk or the background interrupted. */
