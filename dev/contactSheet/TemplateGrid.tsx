@@ -1,9 +1,7 @@
-import { useEffect, useState, type CSSProperties, type ReactNode } from 'react'
+import { type CSSProperties, type ReactNode } from 'react'
 import { useDependencies } from '../../src/context/DependenciesContext'
 import type { Language } from '../../src/domain/languages'
 import { TEMPLATES } from '../../src/domain/templates'
-import { loadTranslator } from '../../src/i18n/i18n'
-import type { StampOverlayProps } from '../../src/stamp/StampContext'
 import { StampOverlay } from '../../src/stamp/StampOverlay'
 import { getSceneUri } from '../scenes/scenes'
 import { buildCaseSnapshot } from './buildCaseSnapshot'
@@ -20,10 +18,6 @@ const LANDSCAPE = {
     sceneIds: ['bridge', 'construction', 'mast'],
 } as const
 
-interface Translation extends Pick<StampOverlayProps, 't'> {
-    readonly language: Language
-}
-
 interface TemplateGridProps {
     readonly caseName: string
     readonly isLandscape: boolean
@@ -38,20 +32,10 @@ export function TemplateGrid({
     language,
     photoUri,
 }: TemplateGridProps): ReactNode {
-    const { i18n } = useDependencies()
-    const [translation, setTranslation] = useState<Translation | null>(null)
+    const t = useDependencies().i18n.getFixedT(language)
     const { width, height, sceneIds } = isLandscape ? LANDSCAPE : PORTRAIT
     const photoUris = photoUri ? [photoUri] : sceneIds.map(getSceneUri)
 
-    useEffect(() => {
-        void loadTranslator(i18n, language).then((t) => {
-            setTranslation({ language, t })
-        })
-    }, [i18n, language])
-
-    if (translation?.language !== language) {
-        return null
-    }
     return (
         <div data-testid="contact-sheet" style={styles.grid}>
             {TEMPLATES.map((template, index) => (
@@ -73,12 +57,12 @@ export function TemplateGrid({
                             STAMP_CASES[caseName] ?? {},
                             language,
                         )}
-                        t={translation.t}
+                        t={t}
                         width={width}
                         height={height}
                     />
                     <figcaption style={styles.caption}>
-                        {translation.t(`templateNames.${template.id}`)}
+                        {t(`templateNames.${template.id}`)}
                     </figcaption>
                 </figure>
             ))}

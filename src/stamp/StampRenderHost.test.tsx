@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { PixelRatio } from 'react-native'
+import { AppState, PixelRatio, type AppStateStatus } from 'react-native'
 import { buildCompletePhoto } from '../../test/buildCompletePhoto'
 import { createFakeServices } from '../../test/createFakeServices'
 import { DependenciesContext } from '../context/DependenciesContext'
@@ -13,8 +13,9 @@ async function advanceTimers(durationMs: number) {
 }
 
 /** Starts a job with an original, a map and a logo. `onSettle` receives its URI or its error. */
-async function startJob() {
-    const captureView = () => Promise.resolve('file:///stamp.jpg')
+async function startJob(
+    captureView = () => Promise.resolve('file:///stamp.jpg'),
+) {
     const dependencies = createDependencies({
         ...createFakeServices(),
         viewCapturer: { captureView },
@@ -57,11 +58,20 @@ async function dispatchImageEvents(
     await advanceTimers(100)
 }
 
+async function setAppState(status: AppStateStatus) {
+    const listener = jest.spyOn(AppState, 'addEventListener').mock.lastCall?.[1]
+    AppState.currentState = status
+    await act(() => {
+        listener?.(status)
+    })
+}
+
 const IMAGE_FILE_NAMES = ['original.jpg', 'map.png', 'logo.png']
 
 describe('StampRenderHost', () => {
     beforeEach(() => {
         jest.useFakeTimers()
+        AppState.currentState = 'active'
     })
 
     it('lays the photo out at one physical pixel per image pixel', async () => {
@@ -117,6 +127,36 @@ describe('StampRenderHost', () => {
             )
         },
     )
+
+    it('completes a job after the app was in the background for longer than the timeout', async () => {
+        const onSettle = await startJob()
+
+        await setAppState('background')
+        await advanceTimers(60_000)
+        await setAppState('active')
+        await dispatchLayout()
+        await dispatchImageEvents('load', IMAGE_FILE_NAMES)
+
+        expect(onSettle).toHaveBeenCalledWith('file:///stamp.jpg')
+    })
+
+    it('ignores a capture that settles in the background', async () => {
+        const captureView = jest.fn(
+            () =>
+                new Promise<string>((resolve) =>
+                    setTimeout(resolve, 5000, 'file:///blank.jpg'),
+                ),
+        )
+        const onSettle = await startJob(captureView)
+        await dispatchLayout()
+        await dispatchImageEvents('load', IMAGE_FILE_NAMES)
+
+        await setAppState('background')
+        await advanceTimers(5000)
+
+        expect(captureView).toHaveBeenCalledTimes(1)
+        expect(onSettle).not.toHaveBeenCalled()
+    })
 
     it('rejects after the timeout', async () => {
         const onSettle = await startJob()

@@ -8,6 +8,7 @@ import {
 import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useDependencies } from '../context/DependenciesContext'
+import { useIsAppVisible } from '../context/useIsAppVisible'
 import { buildStampContent } from '../domain/stampContent'
 import type { RenderJob } from '../stores/renderJobStore'
 import { MarkupLayer } from './MarkupLayer'
@@ -74,9 +75,18 @@ function RenderJobView({ job }: RenderJobViewProps): ReactNode {
         if (!isReady || !view) {
             return
         }
-        return scheduleAfterTwoFrames(() => {
-            viewCapturer.captureView(view).then(job.resolve, job.reject)
+        // A capture that the app's move to the background interrupts must not settle the job.
+        let activeJob: RenderJob | null = job
+        const cancelCapture = scheduleAfterTwoFrames(() => {
+            viewCapturer.captureView(view).then(
+                (uri) => activeJob?.resolve(uri),
+                (error: unknown) => activeJob?.reject(error),
+            )
         })
+        return () => {
+            activeJob = null
+            cancelCapture()
+        }
     }, [isReady, job, viewCapturer])
 
     function markImageLoaded(path: string): void {
@@ -132,10 +142,12 @@ function RenderJobView({ job }: RenderJobViewProps): ReactNode {
  */
 export function StampRenderHost(): ReactNode {
     const job = useStore(useDependencies().renderJobStore, (state) => state.job)
+    // Drawing stalls in the background. The job restarts, with a new timeout, when the app returns.
+    const isAppVisible = useIsAppVisible()
 
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.host]}>
-            {job && <RenderJobView key={job.id} job={job} />}
+            {job && isAppVisible && <RenderJobView key={job.id} job={job} />}
         </View>
     )
 }
