@@ -5,6 +5,11 @@ import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }))
 
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(),
+    deactivateKeepAwake: jest.fn(),
+}))
+
 jest.mock('expo-localization', () => ({
     getLocales: () => [
         {

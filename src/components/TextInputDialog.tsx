@@ -80,12 +80,13 @@ export function TextInputDialog({
         <AppDialog
             title={title}
             message={message}
-            onDismiss={dismissDialog}
+            onDismiss={isSaving ? undefined : dismissDialog}
             actions={
                 <>
                     <ActionButton
                         mode="text"
                         label={t('common.cancel')}
+                        disabled={isSaving}
                         onPress={onClose}
                     />
                     <ActionButton

@@ -96,7 +96,7 @@ it('removes the originals of finished photos only', async () => {
 
     await pressButton(user, /Remove originals/)
     await user.press(await screen.findByLabelText('Remove originals'))
-    await screen.findByText('Originals removed')
+    await screen.findByText('Originals removed · 1 photo')
 
     expect(services.fileSystem.listFileNames('.internal/originals')).toEqual([
         'pending.jpg',

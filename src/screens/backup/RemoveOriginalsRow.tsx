@@ -1,12 +1,12 @@
-import { useTransition, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native-paper'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { ListRow } from '../../components/ListRow'
+import { ProgressDialog } from '../../components/ProgressDialog'
+import { useCancelableTask } from '../../components/useCancelableTask'
 import { useDisclosure } from '../../components/useDisclosure'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
-import { useErrorReporter } from '../../context/useErrorReporter'
 import { usePhotoLibrary } from '../../context/usePhotos'
 import { canRemoveOriginal } from '../../domain/photo'
 import { createPhotoSelector } from '../../domain/photoLibrary'
@@ -22,9 +22,8 @@ export function RemoveOriginalsRow(): ReactNode {
     const { t } = useTranslation()
     const dependencies = useDependencies()
     const showSnackbar = useSnackbar()
-    const reportError = useErrorReporter()
     const dialog = useDisclosure()
-    const [isRemoving, startTransition] = useTransition()
+    const { runningTask, startTask } = useCancelableTask()
     const photos = usePhotoLibrary(selectFinishedPhotos)
     const byteCount = photos.reduce(
         (sum, photo) => sum + photo.originalByteCount,
@@ -33,14 +32,23 @@ export function RemoveOriginalsRow(): ReactNode {
 
     function confirmRemoval(): void {
         dialog.onClose()
-        startTransition(() =>
-            removeOriginals(
+        startTask(async (controls) => {
+            const photoIds = photos.map(({ id }) => id)
+            const count = await removeOriginals(
                 dependencies,
-                photos.map(({ id }) => id),
-            ).then(() => {
-                showSnackbar({ text: t('backup.originalsRemoved') })
-            }, reportError),
-        )
+                photoIds,
+                controls,
+            )
+            showSnackbar({
+                text:
+                    count === 0
+                        ? t('backup.nothingToRemove')
+                        : joinParts([
+                              t('backup.originalsRemoved'),
+                              t('common.photoCount', { count }),
+                          ]),
+            })
+        })
     }
 
     return (
@@ -58,8 +66,7 @@ export function RemoveOriginalsRow(): ReactNode {
                               }),
                           ])
                 }
-                trailing={isRemoving && <ActivityIndicator />}
-                disabled={photos.length === 0 || isRemoving}
+                disabled={photos.length === 0}
                 onPress={dialog.onOpen}
             />
             {dialog.isOpen && (
@@ -69,6 +76,12 @@ export function RemoveOriginalsRow(): ReactNode {
                     confirmLabel={t('backup.removeOriginals')}
                     onConfirm={confirmRemoval}
                     onCancel={dialog.onClose}
+                />
+            )}
+            {runningTask && (
+                <ProgressDialog
+                    title={t('backup.removeOriginals')}
+                    task={runningTask}
                 />
             )}
         </>

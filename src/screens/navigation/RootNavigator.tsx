@@ -7,6 +7,7 @@ import { usePermissionsRequired } from '../permissions/usePermissionsRequired'
 import { useReminderLifecycle } from '../reminders/useReminderLifecycle'
 import { UnreadableDataDialog } from '../startup/UnreadableDataDialog'
 import { useAppLifecycle } from '../startup/useAppLifecycle'
+import { SyncScanWakeLock } from '../syncScan/SyncScanWakeLock'
 
 export function RootNavigator(): ReactNode {
     const { colors, dark } = useAppTheme()
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactNode {
                 </Stack>
             </View>
             <UnreadableDataDialog />
+            <SyncScanWakeLock />
         </ThemeProvider>
     )
 }

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton, ButtonPair } from '../../components/ActionButton'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
+import { ProgressDialog } from '../../components/ProgressDialog'
 import { useBusyState } from '../../components/useBusyState'
+import { useCancelableTask } from '../../components/useCancelableTask'
 import { useDisclosure } from '../../components/useDisclosure'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
@@ -26,7 +28,7 @@ export function RecycleBinActions({
     const showSnackbar = useSnackbar()
     const confirmation = useDisclosure()
     const restoreState = useBusyState()
-    const purgeState = useBusyState()
+    const { runningTask, startTask } = useCancelableTask()
     const count = photoIds.length
     const purgeLabel = hasSelection
         ? t('recycleBin.purge')
@@ -50,7 +52,6 @@ export function RecycleBinActions({
                         icon="delete-forever-outline"
                         label={purgeLabel}
                         disabled={restoreState.isBusy}
-                        isBusy={purgeState.isBusy}
                         onPress={confirmation.onOpen}
                     />
                 }
@@ -62,7 +63,6 @@ export function RecycleBinActions({
                                 ? t('recycleBin.restore')
                                 : t('recycleBin.restoreAll')
                         }
-                        disabled={purgeState.isBusy}
                         isBusy={restoreState.isBusy}
                         onPress={() => {
                             restoreState.trackTask(
@@ -83,14 +83,17 @@ export function RecycleBinActions({
                     onCancel={confirmation.onClose}
                     onConfirm={() => {
                         confirmation.onClose()
-                        purgeState.trackTask(
+                        startTask((controls) =>
                             completeTask(
-                                purgePhotos(dependencies, photoIds),
+                                purgePhotos(dependencies, photoIds, controls),
                                 t('recycleBin.purged', { count }),
                             ),
                         )
                     }}
                 />
+            )}
+            {runningTask && (
+                <ProgressDialog title={purgeLabel} task={runningTask} />
             )}
         </>
     )

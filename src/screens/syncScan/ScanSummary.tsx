@@ -5,19 +5,16 @@ import { Text } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { ProgressIndicator } from '../../components/ProgressIndicator'
 import { Section } from '../../components/Section'
-import { useScreenWakeLock } from '../../components/useScreenWakeLock'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useSyncProviders } from '../../context/useSyncProviders'
 import { useAppTheme } from '../../theme/theme'
 
-/** Mounted only while the scan runs, which is the duration of the wake lock. */
 function ScanProgress(): ReactNode {
     const { t } = useTranslation()
     const { doneCount, failedCount, totalCount } = useStore(
         useDependencies().syncScanStore,
     )
     const providers = useSyncProviders()
-    useScreenWakeLock()
 
     return (
         <ProgressIndicator

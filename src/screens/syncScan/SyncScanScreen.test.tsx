@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { buildPhoto } from '../../../test/builders'
 import { pressButton } from '../../../test/cameraActions'
 import {
@@ -107,4 +108,17 @@ it('explains a stop after a refused token', async () => {
             /^The scan stopped because the online service refused access/,
         ),
     ).toBeOnTheScreen()
+})
+
+it('keeps the screen awake while the scan continues behind another screen', async () => {
+    const { user, services } = await renderSyncScan()
+    services.mapImageSource.stateStore.setState({ latencyMs: 4000 })
+    jest.clearAllMocks()
+
+    await pressButton(user, 'Scan 2 photos')
+    await pressButton(user, 'Back')
+    await advanceTime()
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1)
+    expect(deactivateKeepAwake).not.toHaveBeenCalled()
 })

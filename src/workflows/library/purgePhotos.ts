@@ -1,6 +1,7 @@
 import { deleteJsonFile } from '../../db/jsonFile'
 import { hasStampedFile, type Photo } from '../../domain/photo'
 import { selectDeletedPhotos } from '../../domain/photoLibrary'
+import type { TaskControls } from '../../domain/progress'
 import { getDaysRemaining } from '../../domain/recycleBin'
 import {
     getAttemptCountPath,
@@ -48,8 +49,14 @@ async function purgeBatch(
 export async function purgePhotos(
     dependencies: Dependencies,
     photoIds: readonly string[],
+    controls?: TaskControls,
 ): Promise<void> {
     for (let start = 0; start < photoIds.length; start += PURGE_BATCH_SIZE) {
+        controls?.signal.throwIfAborted()
+        controls?.onProgress({
+            completedCount: start,
+            totalCount: photoIds.length,
+        })
         const batch = photoIds.slice(start, start + PURGE_BATCH_SIZE)
         await dependencies.photoQueue.add(
             () => purgeBatch(dependencies, batch),

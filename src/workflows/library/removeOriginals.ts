@@ -1,4 +1,5 @@
 import { canRemoveOriginal, type Photo } from '../../domain/photo'
+import type { TaskControls } from '../../domain/progress'
 import type { Dependencies } from '../dependencies'
 import { runFileTransaction } from '../storage/fileTransaction'
 import { isStampedFileIntact } from '../storage/photoFiles'
@@ -27,13 +28,28 @@ async function removeOriginal(
     }
 }
 
-/** Skips a photo that is pending, failed or unrendered, or whose stamped file is missing or altered. */
+/**
+ * Resolves with the number of originals removed. Skips a photo that is pending, failed or unrendered,
+ * or whose stamped file is missing or altered.
+ */
 export async function removeOriginals(
     dependencies: Dependencies,
     photoIds: readonly string[],
-): Promise<void> {
+    controls?: TaskControls,
+): Promise<number> {
     const { photoQueue, photoStore } = dependencies
-    for (const { id } of await photoStore.loadPhotos(photoIds)) {
+    const photos = (await photoStore.loadPhotos(photoIds)).filter(
+        canRemoveOriginal,
+    )
+    for (const [index, { id }] of photos.entries()) {
+        controls?.signal.throwIfAborted()
+        controls?.onProgress({
+            completedCount: index,
+            totalCount: photos.length,
+        })
         await photoQueue.add(() => removeOriginal(dependencies, id))
     }
+    return photos.filter(
+        ({ id }) => photoStore.getPhoto(id)?.originalPath === null,
+    ).length
 }

@@ -75,11 +75,12 @@ export async function renameProject(
         throw new Error(`A project named "${name}" already exists`)
     }
 
-    await renameInPhotos(dependencies, previousName, name)
-    await renameInReports(dependencies, previousName, name)
+    // First, so that a photo taken during the rename gets the new name.
     if (settingsStore.getState().projectName === previousName) {
         await settingsStore.updateState({ projectName: name })
     }
+    await renameInPhotos(dependencies, previousName, name)
+    await renameInReports(dependencies, previousName, name)
     await saveProject(
         dependencies,
         { name, isArchived: project?.isArchived ?? false },

@@ -82,7 +82,7 @@ function ManualSelection({ draft }: DraftProps): ReactNode {
             <View style={styles.projectFilter}>
                 <ProjectFilterChip draft={draft} />
             </View>
-            {sections.length === 0 ? (
+            {!isFullyLoaded || sections.length === 0 ? (
                 emptyContent
             ) : (
                 <PhotoGrid
