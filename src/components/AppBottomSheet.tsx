@@ -3,9 +3,9 @@ import BottomSheet, {
     BottomSheetScrollView,
     type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { Portal, Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SCREEN_MARGIN, useAppTheme } from '../theme/theme'
@@ -50,6 +50,11 @@ export function AppBottomSheet({
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
     useBackHandler(true, onDismiss)
+
+    // The sheet avoids only the keyboard of its own fields.
+    useEffect(() => {
+        Keyboard.dismiss()
+    }, [])
 
     return (
         <Portal>

@@ -70,7 +70,8 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    dialog: { maxHeight: '90%' },
+    // On iOS, Paper applies maxHeight to an inner view, so less than 100% would clip the content.
+    dialog: { maxHeight: '100%', flexShrink: 1, marginVertical: 24 },
     body: { flexShrink: 1 },
     content: { gap: 16, paddingHorizontal: 24 },
     actions: {

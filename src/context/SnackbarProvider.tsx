@@ -2,7 +2,7 @@ import { createContext, use, useState, type ReactNode } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
     readonly text: string
     readonly action?: { readonly label: string; readonly onPress: () => void }
 }

@@ -1,22 +1,8 @@
 import { useIsFocused } from 'expo-router'
-import { useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
-import type { Unsubscribe } from '../services/subscription'
-
-function subscribeToAppState(onChange: () => void): Unsubscribe {
-    const subscription = AppState.addEventListener('change', onChange)
-    return () => {
-        subscription.remove()
-    }
-}
-
-/** iOS reports `inactive` under a system prompt, while the screen is still visible. */
-function isAppVisible(): boolean {
-    return AppState.currentState !== 'background'
-}
+import { useIsAppVisible } from './useIsAppVisible'
 
 /** True while the calling screen is focused and the app is in the foreground. */
 export function useIsScreenActive(): boolean {
-    const isVisible = useSyncExternalStore(subscribeToAppState, isAppVisible)
-    return useIsFocused() && isVisible
+    const isAppVisible = useIsAppVisible()
+    return useIsFocused() && isAppVisible
 }

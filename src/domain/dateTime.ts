@@ -1,3 +1,4 @@
+import { convertDigitsToAscii } from './digits'
 import type { Language } from './languages'
 import type { HourCycle } from './stampSettings'
 
@@ -49,10 +50,11 @@ export type TimePrecision = keyof typeof TWELVE_HOUR_STYLES
 /** Constructing a formatter costs far more than using one. */
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
-function getFormatter(
+function formatUtcInstant(
+    timeMs: number,
     language: Language,
     style: DateStyle | TimePrecision,
-): Intl.DateTimeFormat {
+): string {
     const key = `${language}:${style}`
     let formatter = formatters.get(key)
     if (!formatter) {
@@ -63,7 +65,8 @@ function getFormatter(
         })
         formatters.set(key, formatter)
     }
-    return formatter
+    // Hermes on iOS ignores the `nu` extension.
+    return convertDigitsToAscii(formatter.format(timeMs))
 }
 
 /** The device's offset at `date`, in minutes east of UTC. */
@@ -101,7 +104,7 @@ export function formatDate(
     language: Language,
     style: DateStyle,
 ): string {
-    return getFormatter(language, style).format(Date.parse(calendarDate))
+    return formatUtcInstant(Date.parse(calendarDate), language, style)
 }
 
 /** @param time `HH:mm:ss` */
@@ -111,8 +114,10 @@ export function formatTime(
     precision: TimePrecision,
 ): string {
     if (locale.hourCycle === 'h12') {
-        return getFormatter(locale.language, precision).format(
+        return formatUtcInstant(
             Date.parse(`1970-01-01T${time}Z`),
+            locale.language,
+            precision,
         )
     }
     return precision === 'seconds' ? time : time.slice(0, 5)

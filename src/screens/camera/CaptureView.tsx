@@ -33,6 +33,8 @@ export function CaptureView(): ReactNode {
     if (!isPreviewMounted && (status !== 'starting' || editor.isEditing)) {
         setStatus('starting')
         editor.setIsEditing(false)
+        // A new camera view captures in portrait until it reports otherwise.
+        editor.setRotation(0)
     }
 
     return (

@@ -1,5 +1,4 @@
 import { usePreventRemove } from 'expo-router'
-import type { TFunction } from 'i18next'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -33,17 +32,14 @@ interface MarkupEditorProps {
     readonly photo: Photo
     readonly originalPath: string
     readonly initialShapes: MarkupShape[]
-    /** Fixed to the language of the photo's stamp. */
-    readonly translateStamp: TFunction
 }
 
 export function MarkupEditor({
     photo,
     originalPath,
     initialShapes,
-    translateStamp,
 }: MarkupEditorProps): ReactNode {
-    const { t } = useTranslation()
+    const { t, i18n } = useTranslation()
     const { colors } = useAppTheme()
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
@@ -144,7 +140,7 @@ export function MarkupEditor({
                             <StampOverlay
                                 {...canvasSize}
                                 snapshot={photo}
-                                t={translateStamp}
+                                t={i18n.getFixedT(photo.stampSettings.language)}
                             />
                         </View>
                     </MarkupCanvas>

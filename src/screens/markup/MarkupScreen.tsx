@@ -1,5 +1,4 @@
 import { Stack, useLocalSearchParams } from 'expo-router'
-import type { TFunction } from 'i18next'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
@@ -10,7 +9,6 @@ import { useDependencies } from '../../context/DependenciesContext'
 import { usePhoto, usePhotoLibrary } from '../../context/usePhotos'
 import type { MarkupShape } from '../../domain/markup'
 import type { Photo } from '../../domain/photo'
-import { loadTranslator } from '../../i18n/i18n'
 import { readMarkup } from '../../workflows/library/readMarkup'
 import { MarkupEditor } from './MarkupEditor'
 
@@ -47,7 +45,6 @@ type LoadState =
     | {
           readonly status: 'loaded'
           readonly shapes: MarkupShape[]
-          readonly translateStamp: TFunction
       }
 
 interface MarkupLoaderProps {
@@ -63,21 +60,16 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
         dependencies.fileSystem.hasFile(originalPath),
     )
     const isLoading = state.status === 'loading'
-    const { language } = photo.stampSettings
 
     useEffect(() => {
         if (!isLoading) {
             return
         }
-        Promise.all([
-            readMarkup(dependencies, photo.id),
-            loadTranslator(dependencies.i18n, language),
-        ]).then(
-            ([markup, translateStamp]) => {
+        readMarkup(dependencies, photo.id).then(
+            (markup) => {
                 setState({
                     status: 'loaded',
                     shapes: markup?.shapes ?? [],
-                    translateStamp,
                 })
             },
             (error: unknown) => {
@@ -85,7 +77,7 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
                 setState({ status: 'failed' })
             },
         )
-    }, [dependencies, isLoading, language, photo.id])
+    }, [dependencies, isLoading, photo.id])
 
     if (!hasOriginalFile) {
         return <UnavailableScreen />
@@ -96,7 +88,6 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
                 photo={photo}
                 originalPath={originalPath}
                 initialShapes={state.shapes}
-                translateStamp={state.translateStamp}
             />
         )
     }

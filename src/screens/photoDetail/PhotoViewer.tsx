@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { scheduleOnRN } from 'react-native-worklets'
 import {
     fitContainer,
     ResumableZoom,
@@ -129,7 +130,11 @@ export function PhotoViewer({
                             extendGestures
                             maxScale={MAX_SCALE}
                             style={styles.viewport}
-                            onSwipe={handleSwipe}
+                            onSwipe={(direction) => {
+                                'worklet'
+                                // The library calls this on the UI thread.
+                                scheduleOnRN(handleSwipe, direction)
+                            }}
                         >
                             <View style={imageSize}>
                                 {variant === 'stamped' && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { FlashListCell } from '../../components/FlashListCell'
 import { Notice } from '../../components/Notice'
 import { ReminderPermissionNotice } from '../../components/reminders/ReminderPermissionNotice'
 import { useReminderRemoval } from '../../components/reminders/useReminderRemoval'
@@ -62,6 +63,7 @@ export function ReminderList(): ReactNode {
 
     return (
         <FlashList
+            CellRendererComponent={FlashListCell}
             data={[
                 ...buildSection('overdue', overdueReminders),
                 ...buildSection('upcoming', scheduledReminders),

@@ -25,6 +25,15 @@ const ROTATION_BY_ORIENTATION: Record<CameraOrientation, PreviewRotation> = {
     landscapeRight: 270,
 }
 
+/** Android magnifies by `max(1, zoom * maxZoomRatio)`, so a camera of up to 10x ignores values below this. */
+const MIN_ANDROID_ZOOM = 0.1
+
+function getNativeZoom(zoom: number): number {
+    return Platform.OS === 'android' && zoom > 0
+        ? MIN_ANDROID_ZOOM + (1 - MIN_ANDROID_ZOOM) * zoom
+        : zoom
+}
+
 function getRotation({ x, y }: Vector3): PreviewRotation {
     if (Math.abs(x) > Math.abs(y)) {
         return x > 0 ? 90 : 270
@@ -105,7 +114,7 @@ export function DeviceCameraPreview({
             facing={facing}
             flash={flashMode}
             enableTorch={isTorchOn}
-            zoom={zoom}
+            zoom={getNativeZoom(zoom)}
             animateShutter={false}
             responsiveOrientationWhenOrientationLocked
             onResponsiveOrientationChanged={({ orientation }) => {

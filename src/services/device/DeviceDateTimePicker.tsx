@@ -3,7 +3,7 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet } from 'react-native'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { Button, Dialog, Portal } from 'react-native-paper'
 import { getDeviceHourCycle } from '../../i18n/deviceLocale'
 import { MIN_TOUCH_SIZE, useAppTheme } from '../../theme/theme'
@@ -52,6 +52,10 @@ function IosPicker({
     const { t, i18n } = useTranslation()
     const { colors, dark } = useAppTheme()
     const [selectedValue, setSelectedValue] = useState(value)
+
+    useEffect(() => {
+        Keyboard.dismiss()
+    }, [])
 
     return (
         <Portal>

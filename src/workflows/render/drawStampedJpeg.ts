@@ -4,7 +4,6 @@ import { readJpegSize } from '../../domain/jpeg'
 import type { Photo, PixelSize } from '../../domain/photo'
 import { CountSchema } from '../../domain/schemaPrimitives'
 import { getAttemptCountPath } from '../../domain/storagePaths'
-import { loadTranslator } from '../../i18n/i18n'
 import type { FileSystem } from '../../services/fileSystem'
 import type { RenderRequest } from '../../stores/renderJobStore'
 import type { Dependencies } from '../dependencies'
@@ -55,21 +54,43 @@ async function captureStamp(
     })
 }
 
+/** Downscales a larger original first: the host decodes all of it, and Android cannot draw a bitmap over 100 MB. */
+async function captureAtSize(
+    dependencies: Dependencies,
+    request: Omit<RenderRequest, 'size'>,
+    maxLongSide: number,
+): Promise<Uint8Array> {
+    const { fileSystem, imageResizer } = dependencies
+    const { photo } = request
+    const size = limitSize(photo, maxLongSide)
+    if (size.width === photo.width || photo.originalPath === null) {
+        return captureStamp(dependencies, { ...request, size })
+    }
+
+    const { uri } = await imageResizer.resizeImage(
+        fileSystem.getUri(photo.originalPath),
+        { maxLongSide, format: 'jpeg', quality: 1 },
+    )
+    return runWithTemporaryJpeg(fileSystem, async (originalPath) => {
+        await fileSystem.moveExternalFile(uri, originalPath)
+        return captureStamp(dependencies, {
+            ...request,
+            photo: { ...photo, originalPath },
+            size,
+        })
+    })
+}
+
 async function captureWithRetry(
     dependencies: Dependencies,
     request: Omit<RenderRequest, 'size'>,
     maxLongSide: number,
 ): Promise<Uint8Array> {
-    const captureAtSize = (longSide: number): Promise<Uint8Array> =>
-        captureStamp(dependencies, {
-            ...request,
-            size: limitSize(request.photo, longSide),
-        })
     try {
-        return await captureAtSize(maxLongSide)
+        return await captureAtSize(dependencies, request, maxLongSide)
     } catch (error) {
         dependencies.logger.logError(error)
-        return captureAtSize(RETRY_LONG_SIDE)
+        return captureAtSize(dependencies, request, RETRY_LONG_SIDE)
     }
 }
 
@@ -95,7 +116,7 @@ export async function drawStampedJpeg(
         markup: photo.hasMarkup
             ? await readMarkup(dependencies, photo.id)
             : null,
-        t: await loadTranslator(i18n, photo.stampSettings.language),
+        t: i18n.getFixedT(photo.stampSettings.language),
     }
 
     const countPath = getAttemptCountPath(photo.id)

@@ -40,6 +40,23 @@ describe('the stamped file', () => {
         expect(await readStampedImage(pipeline, id)).toMatchObject(expectedSize)
     })
 
+    it('is drawn from a downscaled copy of a 48 MP original', async () => {
+        const pipeline = await startPipeline()
+        const { camera, fileSystem } = pipeline.services
+        camera.stateStore.setState({ width: 6048, height: 8064 })
+        const decodedHeights: number[] = []
+        watchRenderJobs(pipeline, ({ photo }) => {
+            decodedHeights.push(
+                decodeFakeJpeg(fileSystem.readUri(photo.originalPath ?? ''))
+                    .height,
+            )
+        })
+
+        await captureAndRender(pipeline)
+
+        expect(decodedHeights).toEqual([4096])
+    })
+
     it('is retried at 2048 px when the full size fails', async () => {
         const pipeline = await startPipeline()
         const stopFailing = watchRenderJobs(pipeline, (job) => {
