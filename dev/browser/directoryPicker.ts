@@ -20,10 +20,6 @@ function openDirectory(
             store.listFileNames(path).map((name) => ({
                 name,
                 uri: store.getUri(`${path}/${name}`),
-                getSize: () => store.findBlob(`${path}/${name}`)?.size ?? 0,
-                deleteFile: () => {
-                    store.deleteBlob(`${path}/${name}`)
-                },
             })),
         listDirectories: () => store.listDirectoryNames(path).map(openChild),
         createDirectory: openChild,

@@ -49,10 +49,6 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
         getUri: store.getUri,
         hasFile: (path) => store.findBlob(path) !== undefined,
         getFileSize,
-        getDirectorySize: (path) =>
-            store
-                .listPaths(path)
-                .reduce((total, filePath) => total + getFileSize(filePath), 0),
         getAvailableBytes: () => null,
         listFileNames: store.listFileNames,
         listDirectoryNames: store.listDirectoryNames,

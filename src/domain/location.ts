@@ -10,7 +10,7 @@ export type Coordinates = v.InferOutput<typeof CoordinatesSchema>
 
 export const ALTITUDE_DATUMS = ['msl', 'hae'] as const
 
-export type AltitudeDatum = (typeof ALTITUDE_DATUMS)[number]
+type AltitudeDatum = (typeof ALTITUDE_DATUMS)[number]
 
 /** One reading of the location source. */
 export interface LocationFix extends Coordinates {

@@ -25,7 +25,7 @@ export const ReminderDelaySchema = v.pipe(
     v.maxValue(1440),
 )
 
-export const ReminderSchema = v.object({
+const ReminderSchema = v.object({
     id: v.string(),
     photoId: v.string(),
     fireAt: TimestampSchema,

@@ -58,7 +58,6 @@ export const SettingsSchema = v.object({
 })
 
 export type Settings = v.InferOutput<typeof SettingsSchema>
-export type DirectoryRule = Settings['directoryRule']
 export type FlashMode = Settings['flashMode']
 
 export const DEFAULT_SETTINGS: Settings = v.parse(SettingsSchema, {})

@@ -2,8 +2,6 @@ export interface ExternalFile {
     readonly name: string
     /** Accepted by `FileSystem.copyExternalFile`. */
     readonly uri: string
-    readonly getSize: () => number
-    readonly deleteFile: () => void
 }
 
 /** A directory outside the sandbox. It has no paths, because Android content URIs cannot be joined. */

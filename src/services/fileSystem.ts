@@ -13,8 +13,6 @@ export interface FileSystem {
     readonly hasFile: (path: string) => boolean
     /** Bytes; 0 for a missing file. */
     readonly getFileSize: (path: string) => number
-    /** Bytes, including subdirectories; 0 for a missing directory. */
-    readonly getDirectorySize: (path: string) => number
     /** `null` when the platform does not report it. */
     readonly getAvailableBytes: () => number | null
     /** Names of the files directly in `path`; empty for a missing directory. */

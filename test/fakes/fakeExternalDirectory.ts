@@ -33,10 +33,6 @@ export function createFakeExternalDirectory(
                 get uri() {
                     return fileSystem.addExternalFile(bytes)
                 },
-                getSize: () => bytes.length,
-                deleteFile: () => {
-                    tree.files.delete(fileName)
-                },
             })),
         listDirectories: () =>
             [...tree.directories].map(([childName, child]) =>

@@ -104,10 +104,6 @@ export function createFakeFileSystem(): FakeFileSystem {
         getUri: (path) => disk.documentDirectoryUri + path,
         hasFile: (path) => findFile(path) !== undefined,
         getFileSize: (path) => findFile(path)?.length ?? 0,
-        getDirectorySize: (path) =>
-            listSubtree(path)
-                .flatMap(([, files]) => [...files.values()])
-                .reduce((byteCount, bytes) => byteCount + bytes.length, 0),
         getAvailableBytes: () => disk.availableBytes,
         listFileNames: (path) => [...(directories.get(path)?.keys() ?? [])],
         listDirectoryNames: (path) => {

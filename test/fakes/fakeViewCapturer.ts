@@ -9,7 +9,7 @@ import { addFakeImage } from './fakeImageResizer'
 const RENDER_HOST_TEST_ID = 'stamp-render-host'
 
 /** What `StampRenderHost` showed at the moment it was captured. */
-export interface CapturedStamp extends PixelSize {
+interface CapturedStamp extends PixelSize {
     /** One line per text element, without directional isolates and with no-break spaces as spaces. */
     readonly text: string
     readonly imageUris: string[]

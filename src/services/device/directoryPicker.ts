@@ -1,9 +1,5 @@
 import { Directory, File } from 'expo-file-system'
-import type {
-    DirectoryPicker,
-    ExternalDirectory,
-    ExternalFile,
-} from '../directoryPicker'
+import type { DirectoryPicker, ExternalDirectory } from '../directoryPicker'
 import { listEntries } from './directoryEntries'
 import { getDocumentUri } from './documentUri'
 import { hasErrorCode } from './errorCode'
@@ -14,17 +10,6 @@ const CANCELLATION_CODES = [
     'ERR_FILE_PICKING_CANCELLED',
 ]
 
-function wrapFile(file: File, name: string): ExternalFile {
-    return {
-        name,
-        uri: file.uri,
-        getSize: () => file.size,
-        deleteFile: () => {
-            file.delete()
-        },
-    }
-}
-
 function wrapDirectory(
     directory: Directory,
     directoryName: string,
@@ -33,7 +18,7 @@ function wrapDirectory(
         name: directoryName,
         listFiles: () =>
             listEntries(directory).flatMap(({ item, name }) =>
-                item instanceof File ? [wrapFile(item, name)] : [],
+                item instanceof File ? [{ name, uri: item.uri }] : [],
             ),
         listDirectories: () =>
             listEntries(directory).flatMap(({ item, name }) =>

@@ -32,8 +32,9 @@ function listNames(
         .map(({ name }) => name)
 }
 
-function getSize(item: Directory | File): number {
-    return item.exists ? (item.size ?? 0) : 0
+function getFileSize(path: string): number {
+    const file = getFile(path)
+    return file.exists ? file.size : 0
 }
 
 function deleteItem(item: Directory | File): void {
@@ -61,8 +62,7 @@ export function createDeviceFileSystem(): FileSystem {
     return {
         getUri: getDocumentUri,
         hasFile: (path) => getFile(path).exists,
-        getFileSize: (path) => getSize(getFile(path)),
-        getDirectorySize: (path) => getSize(getDirectory(path)),
+        getFileSize,
         getAvailableBytes: () => Paths.availableDiskSpace,
         listFileNames: (path) => listNames(path, File),
         listDirectoryNames: (path) => listNames(path, Directory),
