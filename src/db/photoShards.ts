@@ -8,6 +8,20 @@ const MAX_SHARD_RECORD_COUNT = 200
 /** At 3 UTF-8 bytes per code unit, keeps a shard of maximal notes far below Android's 2 MB row limit. */
 const MAX_SHARD_NOTE_LENGTH = 200_000
 
+/** Most records of a shard have equal values in these fields, and parsing allocates each one again. */
+const REPEATED_FIELDS: readonly (keyof Photo)[] = [
+    'stampSettings',
+    'templateLayout',
+    'templateId',
+    'directoryName',
+    'localDate',
+    'address',
+    'permanentNote',
+    'projectName',
+    'stampedProjectName',
+    'logoPath',
+]
+
 const RecordListSchema = v.array(v.unknown())
 
 export interface PhotoShard {
@@ -32,14 +46,16 @@ export async function readShardCount(
     }, 0)
 }
 
-/** Creates a function that returns one shared instance for all equal arguments. */
-function createInterner<Value>(): (value: Value) => Value {
-    const instances = new Map<string, Value>()
-    return (value) => {
-        const key = JSON.stringify(value)
-        const instance = instances.get(key) ?? value
-        instances.set(key, instance)
-        return instance
+/** Mutates `photos`, so that all equal values of `field` are one instance. */
+function internField<Field extends keyof Photo>(
+    photos: readonly Pick<Photo, Field>[],
+    field: Field,
+): void {
+    const instances = new Map<string, Photo[Field]>()
+    for (const photo of photos) {
+        const key = JSON.stringify(photo[field])
+        photo[field] = instances.get(key) ?? photo[field]
+        instances.set(key, photo[field])
     }
 }
 
@@ -55,21 +71,19 @@ export async function readShard(
         throw new Error(`The value of key "${key}" is not a photo shard`)
     }
 
-    const internSettings = createInterner<Photo['stampSettings']>()
-    const internLayout = createInterner<Photo['templateLayout']>()
     const photos: Photo[] = []
     const invalidRecords: unknown[] = []
     for (const record of records) {
         const { success, output } = v.safeParse(PhotoSchema, record)
         if (success) {
-            photos.push({
-                ...output,
-                stampSettings: internSettings(output.stampSettings),
-                templateLayout: internLayout(output.templateLayout),
-            })
+            // `output` was built key by key, so an engine can store it as a hash table. A copy is compact.
+            photos.push({ ...output })
         } else {
             invalidRecords.push(record)
         }
+    }
+    for (const field of REPEATED_FIELDS) {
+        internField(photos, field)
     }
     return { index, photos, invalidRecords }
 }
