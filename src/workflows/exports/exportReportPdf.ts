@@ -95,15 +95,13 @@ async function printVolumes(
     return { outputDirectory, fileNames }
 }
 
-/** Moves the volumes to a new subdirectory of the report, and only then deletes the earlier export. */
+/** Moves the volumes to a new subdirectory of the report, so that no earlier export is overwritten. */
 async function commitVolumes(
     { fileSystem }: Dependencies,
     reportId: string,
     { outputDirectory, fileNames }: PrintedVolumes,
 ): Promise<string[]> {
-    const reportDirectory = `${REPORTS_DIRECTORY}/${reportId}`
-    const earlierDirectoryNames = fileSystem.listDirectoryNames(reportDirectory)
-    const directory = `${reportDirectory}/${randomUUID()}`
+    const directory = `${REPORTS_DIRECTORY}/${reportId}/${randomUUID()}`
 
     for (const fileName of fileNames) {
         await fileSystem.moveFile(
@@ -111,13 +109,10 @@ async function commitVolumes(
             `${directory}/${fileName}`,
         )
     }
-    for (const name of earlierDirectoryNames) {
-        fileSystem.deleteDirectory(`${reportDirectory}/${name}`)
-    }
     return fileNames.map((fileName) => `${directory}/${fileName}`)
 }
 
-/** Resolves with one path per volume. After a failure or an abort, the report's earlier export is intact. */
+/** Resolves with one path per volume. The report's earlier exports remain for the caller to delete. */
 export async function exportReportPdf(
     dependencies: Dependencies,
     { reportId, options, photos }: PdfRequest,
