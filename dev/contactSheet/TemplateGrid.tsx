@@ -82,7 +82,7 @@ const styles = {
     figure: { position: 'relative', margin: 0 },
     photo: { display: 'block', objectFit: 'cover' },
     caption: {
-        font: '14px/24px Inter_600SemiBold, sans-serif',
+        font: '14px/24px Inter_600SemiBold, Helvetica, sans-serif',
         textAlign: 'center',
         color: '#000000',
     },
