@@ -37,7 +37,7 @@ export default defineConfig({
     webServer: previewUrl
         ? undefined
         : {
-              command: `expo export dev --platform web && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
+              command: `expo export --platform web dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
               url: STATIC_PREVIEW_URL,
               // An empty token takes precedence over .env, so the tests never call Mapbox.
               env: { MAPBOX_ACCESS_TOKEN: '' },
