@@ -102,7 +102,9 @@ export function findLayoutFaults(sheet: Element): string[] {
                 : [],
         )
         const images = [
-            ...overlay.querySelectorAll('[data-testid=stamp-image]'),
+            ...overlay.querySelectorAll(
+                '[data-testid=mapbox-logo], [data-testid=stamp-image]:not([data-testid=mapbox-logo] *)',
+            ),
         ].map((element) => ({
             element,
             name: 'image',

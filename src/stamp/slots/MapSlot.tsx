@@ -4,7 +4,6 @@ import { getMapAttribution } from '../../domain/mapImage'
 import { clampNumber } from '../../domain/number'
 import type { FontFamily } from '../../theme/fonts'
 import { Row } from '../primitives/flexContainers'
-import { MapboxLogo } from '../primitives/MapboxLogo'
 import { StoredImage } from '../primitives/StoredImage'
 import { useStamp } from '../StampContext'
 
@@ -16,6 +15,9 @@ const MAX_ATTRIBUTION_SIZE = 1.6
 
 /** The map width, in ems, at which the attribution fits on one line. */
 const ATTRIBUTION_WIDTH_EM = 15
+
+/** Fractions of the map image. */
+const LOGO_CORNER = { width: 0.38, height: 0.12 }
 
 const ATTRIBUTION_FONT_FAMILY: FontFamily = 'Inter_500Medium'
 const LIGHT_CAPTION_COLORS = { background: '#FFFFFF', text: '#333333' }
@@ -141,6 +143,32 @@ export function RoundMapSlot({ size }: Required<MapSlotProps>): ReactNode {
     )
 }
 
+interface MapLogoProps {
+    readonly path: string
+    /** In points. */
+    readonly height: number
+}
+
+/** Repeats the bottom left corner of the map image, which holds the provider's logo. */
+function MapLogo({ path, height }: MapLogoProps): ReactNode {
+    const mapSize = height / LOGO_CORNER.height
+    const width = mapSize * LOGO_CORNER.width
+
+    return (
+        <View
+            testID="mapbox-logo"
+            style={[
+                styles.clip,
+                { width, height, borderRadius: height / 4, direction: 'ltr' },
+            ]}
+        >
+            <View style={{ marginTop: height - mapSize }}>
+                <StoredImage path={path} width={mapSize} height={mapSize} />
+            </View>
+        </View>
+    )
+}
+
 export function RoundMapAttribution(): ReactNode {
     const { content, palette, unit } = useStamp()
 
@@ -149,7 +177,7 @@ export function RoundMapAttribution(): ReactNode {
     }
     return (
         <Row gap={1}>
-            <MapboxLogo height={2.6 * unit} color={palette.text} />
+            <MapLogo path={content.mapImagePath} height={3.2 * unit} />
             <Attribution color={palette.muted} size={MAX_ATTRIBUTION_SIZE} />
         </Row>
     )
