@@ -5,7 +5,7 @@ export const REPORTS_DIRECTORY = 'Reports'
 
 const INTERNAL_DIRECTORY = '.internal'
 export const ORIGINALS_DIRECTORY = `${INTERNAL_DIRECTORY}/originals`
-const THUMBNAILS_DIRECTORY = `${INTERNAL_DIRECTORY}/thumbnails`
+export const THUMBNAILS_DIRECTORY = `${INTERNAL_DIRECTORY}/thumbnails`
 const MAPS_DIRECTORY = `${INTERNAL_DIRECTORY}/maps`
 export const SIDECARS_DIRECTORY = `${INTERNAL_DIRECTORY}/records`
 const MARKUP_DIRECTORY = `${INTERNAL_DIRECTORY}/markup`

@@ -6,7 +6,7 @@ import type { ImageFile, ResizeOptions } from '../../services/imageResizer'
 import type { Dependencies } from '../dependencies'
 
 /** Reports embed thumbnails unchanged. This quality keeps their average size under 175 KB. */
-const THUMBNAIL_OPTIONS: ResizeOptions = {
+export const THUMBNAIL_OPTIONS: ResizeOptions = {
     maxLongSide: 1200,
     format: 'jpeg',
     quality: 0.6,
