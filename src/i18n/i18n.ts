@@ -1,6 +1,6 @@
 import './pluralRules'
-import { createInstance, type i18n as I18n, type TFunction } from 'i18next'
-import { LANGUAGES, type Language } from '../domain/languages'
+import { createInstance, type i18n as I18n } from 'i18next'
+import { LANGUAGES } from '../domain/languages'
 import type { en } from './locales/en'
 import { TRANSLATIONS } from './translations'
 
@@ -26,13 +26,4 @@ export function createI18n(): I18n {
         interpolation: { escapeValue: false },
     })
     return i18n
-}
-
-/** Resolves with a `t` fixed to `language`, whatever the interface language is. */
-export async function loadTranslator(
-    i18n: I18n,
-    language: Language,
-): Promise<TFunction> {
-    await i18n.loadLanguages(language)
-    return i18n.getFixedT(language)
 }
