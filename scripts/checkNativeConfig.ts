@@ -12,10 +12,9 @@ import {
 } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
-import * as v from 'valibot'
 import { BUNDLED_SOUND_IDS } from '../src/domain/reminder'
+import { lockedPackages, ROOT_DIRECTORY } from './lockfile'
 
-const ROOT_DIRECTORY = path.join(__dirname, '..')
 const PROJECT_ENTRIES = [
     'app.config.ts',
     'package.json',
@@ -47,16 +46,7 @@ const EXPECTED_IOS_USAGE_KEYS = [
 
 /** The manifests that Gradle merges from npm packages. Those of Maven dependencies are not on disk. */
 function listLibraryManifestPaths(): string[] {
-    const { packages } = v.parse(
-        v.object({ packages: v.record(v.string(), v.unknown()) }),
-        JSON.parse(
-            readFileSync(
-                path.join(ROOT_DIRECTORY, 'package-lock.json'),
-                'utf8',
-            ),
-        ),
-    )
-    return Object.keys(packages)
+    return Object.keys(lockedPackages)
         .map((location) =>
             path.join(
                 ROOT_DIRECTORY,

@@ -2,9 +2,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { format, resolveConfig } from 'prettier'
-import * as v from 'valibot'
+import { lockedPackages, ROOT_DIRECTORY } from './lockfile'
 
-const ROOT_DIRECTORY = path.join(__dirname, '..')
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/screens/about/licenses.json')
 
 /**
@@ -54,25 +53,6 @@ const EXCLUDED_PREFIXES = [
 ]
 /** Exceptions to `EXCLUDED_PREFIXES`. */
 const INCLUDED_NAMES = ['@expo/metro-runtime']
-
-const LockfileSchema = v.object({
-    packages: v.record(
-        v.string(),
-        v.object({
-            version: v.optional(v.string(), ''),
-            license: v.optional(v.string()),
-            dependencies: v.optional(v.record(v.string(), v.string()), {}),
-        }),
-    ),
-})
-
-/** Keyed by location, such as `node_modules/a/node_modules/b`. The app's location is the empty string. */
-const lockedPackages = v.parse(
-    LockfileSchema,
-    JSON.parse(
-        readFileSync(path.join(ROOT_DIRECTORY, 'package-lock.json'), 'utf8'),
-    ),
-).packages
 
 interface LicenseNotice {
     readonly name: string

@@ -36,3 +36,7 @@ export function setClock(offsetMinutes: number) {
         addMinutes(TEST_TIMESTAMP, offsetMinutes).getTime(),
     )
 }
+
+export function buildUpcomingReminders(length: number) {
+    return Array.from({ length }, (_, index) => buildReminder(index + 1))
+}

@@ -1,3 +1,4 @@
+import { compareText } from '../src/domain/comparators'
 import type { Photo } from '../src/domain/photo'
 import {
     resolveReportPhotos,
@@ -23,10 +24,9 @@ export function buildAgedPhoto(ageMs: number, overrides: Partial<Photo> = {}) {
     })
 }
 
-export function buildIndex(photos: Photo[]) {
-    const newestFirst = [...photos].sort(
-        (first, second) =>
-            Date.parse(second.capturedAt) - Date.parse(first.capturedAt),
+export function buildPhotoLookup(photos: Photo[]) {
+    const newestFirst = [...photos].sort((first, second) =>
+        compareText(second.capturedAt, first.capturedAt),
     )
     return {
         days: [...new Set(newestFirst.map((photo) => photo.localDate))].map(
@@ -46,7 +46,7 @@ export function resolvePhotos(
     criteria: Partial<ReportCriteria>,
 ) {
     return resolveReportPhotos(
-        buildIndex(photos),
+        buildPhotoLookup(photos),
         buildReport(criteria),
         NOW_MS,
     ).photos

@@ -29,10 +29,9 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
 export function buildPickedPhoto(
     { fileSystem }: FakeServices,
     name: string,
-    overrides: Partial<PickedPhoto> = {},
 ): PickedPhoto {
     const uri = fileSystem.addExternalFile(
         readFileSync(`test/fixtures/imports/${name}`),
     )
-    return { uri, name, width: 0, height: 0, byteCount: 0, ...overrides }
+    return { uri, name, width: 0, height: 0, byteCount: 0 }
 }

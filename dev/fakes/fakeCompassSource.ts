@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla'
+import { RADIANS_PER_DEGREE } from '../../src/domain/number'
 import type { CompassSource } from '../../src/services/compassSource'
 import { watchState, type Controllable } from './watchState'
 
@@ -23,7 +24,7 @@ export function createFakeCompassSource(): CompassSource &
                 if (bearingDegrees === null) {
                     return
                 }
-                const radians = (bearingDegrees * Math.PI) / 180
+                const radians = bearingDegrees * RADIANS_PER_DEGREE
                 onReading({
                     up: { x: 0, y: 1, z: 0 },
                     magneticField: {

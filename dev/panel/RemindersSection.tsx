@@ -8,7 +8,7 @@ import type { SectionProps } from './sectionProps'
 
 const DELIVERY_INTERVAL_MS = 1000
 
-function deliverWithSound(
+function deliverDueNotifications(
     { simulator, dependencies }: DevControls,
     nowMs: number,
 ): void {
@@ -25,7 +25,7 @@ export function RemindersSection({ controls }: SectionProps): ReactNode {
 
     useEffect(() => {
         const intervalId = setInterval(() => {
-            deliverWithSound(controls, Date.now())
+            deliverDueNotifications(controls, Date.now())
         }, DELIVERY_INTERVAL_MS)
         return () => {
             clearInterval(intervalId)
@@ -48,7 +48,7 @@ export function RemindersSection({ controls }: SectionProps): ReactNode {
                 description={`${state.scheduled.length} scheduled`}
                 disabled={state.scheduled.length === 0}
                 onPress={() => {
-                    deliverWithSound(controls, Infinity)
+                    deliverDueNotifications(controls, Infinity)
                 }}
             />
             {state.delivered.map(({ id, title, body, photoId }) => (

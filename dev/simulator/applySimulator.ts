@@ -1,7 +1,6 @@
+import { BYTES_PER_MEGABYTE } from '../../src/domain/limits'
 import type { Services } from '../../src/services/services'
 import type { Simulator } from './simulator'
-
-const BYTES_PER_MEGABYTE = 1_000_000
 
 /** Adds what the dev entry simulates on every platform: providers, billing and storage faults. */
 export function applySimulator(

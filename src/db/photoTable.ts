@@ -90,17 +90,21 @@ export function createPhotoTable({
         if (shards.has(index)) {
             return NO_CHANGE
         }
-        const stored = await readShard(keyValueStorage, index).catch(() => null)
-        if (!stored || stored.invalidRecords.length > 0) {
+        const storedShard = await readShard(keyValueStorage, index).catch(
+            () => null,
+        )
+        if (!storedShard || storedShard.invalidRecords.length > 0) {
             damagedKeys.add(getShardKey(index))
         }
-        if (!stored) {
+        if (!storedShard) {
             return NO_CHANGE
         }
         // After a transient read failure, recovery has copied these records into a newer shard.
-        const photos = stored.photos.filter(({ id }) => !shardIndexById.has(id))
-        const shard = { ...stored, photos }
-        if (photos.length < stored.photos.length) {
+        const photos = storedShard.photos.filter(
+            ({ id }) => !shardIndexById.has(id),
+        )
+        const shard = { ...storedShard, photos }
+        if (photos.length < storedShard.photos.length) {
             await writeShard(keyValueStorage, shard).catch(logger.logError)
         }
         return applyShard(shard, { removed: [], added: photos })
@@ -112,14 +116,14 @@ export function createPhotoTable({
         if (shardCount === null) {
             throw new Error('appendPhotos was called before openTable')
         }
-        const newest = shards.get(shardCount - 1)
+        const newestShard = shards.get(shardCount - 1)
         const batch = photos.slice(0, getShardCapacity(photos))
         const hasCapacity =
-            newest &&
-            getShardCapacity([...newest.photos, ...batch]) >
-                newest.photos.length
+            newestShard &&
+            getShardCapacity([...newestShard.photos, ...batch]) >
+                newestShard.photos.length
         const shard = hasCapacity
-            ? newest
+            ? newestShard
             : { index: shardCount, photos: [], invalidRecords: [] }
 
         const duplicate = batch.find(({ id }) => shardIndexById.has(id))

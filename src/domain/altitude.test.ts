@@ -2,7 +2,7 @@ import { buildFix } from '../../test/buildFix'
 import { convertFixToLocation, deriveAltitudes } from './altitude'
 import type { LocationFix } from './location'
 
-function deriveInLille(overrides: Partial<LocationFix>) {
+function deriveFixAltitudes(overrides: Partial<LocationFix>) {
     return deriveAltitudes(
         convertFixToLocation(
             buildFix({ lat: 50.6329, lon: 3.0665, ...overrides }),
@@ -17,7 +17,10 @@ describe('deriveAltitudes', () => {
     ] as const)(
         'from %s %d gives HAE %d and MSL %d',
         async (altitudeDatum, altitudeM, expectedHae, expectedMsl) => {
-            const location = await deriveInLille({ altitudeDatum, altitudeM })
+            const location = await deriveFixAltitudes({
+                altitudeDatum,
+                altitudeM,
+            })
 
             expect(location.altitudeHae).toBeCloseTo(expectedHae, 1)
             expect(location.altitudeMsl).toBeCloseTo(expectedMsl, 1)
@@ -25,7 +28,7 @@ describe('deriveAltitudes', () => {
     )
 
     it('derives nothing without a vertical fix', async () => {
-        expect(await deriveInLille({ altitudeM: null })).toMatchObject({
+        expect(await deriveFixAltitudes({ altitudeM: null })).toMatchObject({
             altitudeHae: null,
             altitudeMsl: null,
         })

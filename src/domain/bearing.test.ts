@@ -1,7 +1,6 @@
 import { computeBearing, type CompassReading } from './bearing'
 import type { Vector3 } from './location'
-
-const RADIANS_PER_DEGREE = Math.PI / 180
+import { RADIANS_PER_DEGREE } from './number'
 
 interface Attitude {
     /** Magnetic direction of the back camera. */

@@ -1,4 +1,5 @@
 import type { Bearing, Vector3 } from './location'
+import { RADIANS_PER_DEGREE } from './number'
 
 const MAX_PITCH_DEGREES = 70
 /** The Earth's field is within this range everywhere; a value outside it indicates interference. */
@@ -6,7 +7,6 @@ const MIN_FIELD_MICROTESLAS = 20
 const MAX_FIELD_MICROTESLAS = 70
 /** The World Magnetic Model's blackout zone, where a compass is unreliable. */
 const MIN_HORIZONTAL_FIELD_MICROTESLAS = 2
-const DEGREES_PER_RADIAN = 180 / Math.PI
 
 export interface CompassReading {
     /** Smoothed unit vector that points away from the ground. */
@@ -39,7 +39,7 @@ export function computeBearing(
     const east = getCrossProduct(magneticField, up)
     const north = getCrossProduct(up, east)
     const fieldStrength = getMagnitude(magneticField)
-    const pitchDegrees = Math.asin(Math.abs(up.z)) * DEGREES_PER_RADIAN
+    const pitchDegrees = Math.asin(Math.abs(up.z)) / RADIANS_PER_DEGREE
 
     const isReliable =
         isCalibrated &&
@@ -53,7 +53,7 @@ export function computeBearing(
 
     const axisZ = facing === 'back' ? -1 : 1
     const magneticDegrees =
-        Math.atan2(axisZ * east.z, axisZ * north.z) * DEGREES_PER_RADIAN
+        Math.atan2(axisZ * east.z, axisZ * north.z) / RADIANS_PER_DEGREE
     const degrees = Math.round(magneticDegrees + (declinationDegrees ?? 0))
     return {
         degrees: ((degrees % 360) + 360) % 360,

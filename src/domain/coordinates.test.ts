@@ -1,6 +1,7 @@
-import * as fc from 'fast-check'
+import fc from 'fast-check'
 import { toPoint } from 'mgrs'
 import { readFileSync } from 'node:fs'
+import { createRangeArbitrary, PROPERTY_SEED } from '../../test/propertyTests'
 import { formatCoordinates } from './coordinates'
 import { getDistanceM } from './distance'
 import { COORDINATE_FORMATS } from './stampSettings'
@@ -14,23 +15,13 @@ const REFERENCE_CASES = readFileSync('test/data/coordinates.tsv', 'utf8')
     })
 const GRID_CASES = REFERENCE_CASES.filter(({ utm }) => utm !== undefined)
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 1000 }
+const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 1000 }
 
-/** Mixes uniform values with the extreme and tiny ones that `fc.double` prefers. */
-function generateDegrees(min: number, max: number) {
-    return fc.oneof(
-        fc
-            .integer({ min: min * 1e7, max: max * 1e7 })
-            .map((value) => value / 1e7),
-        fc.double({ min, max, noNaN: true }),
-    )
-}
-
-const anyCoordinates = fc.record({
-    lat: generateDegrees(-90, 90),
-    lon: generateDegrees(-180, 180),
+const coordinatesArbitrary = fc.record({
+    lat: createRangeArbitrary(-90, 90),
+    lon: createRangeArbitrary(-180, 180),
 })
-const gridCoordinates = anyCoordinates.filter(
+const gridCoordinatesArbitrary = coordinatesArbitrary.filter(
     ({ lat }) => lat >= -80 && lat < 84,
 )
 
@@ -90,7 +81,7 @@ describe('formatCoordinates', () => {
         'never produces NaN, an exponent, negative zero or 60 seconds in %s',
         (format) => {
             fc.assert(
-                fc.property(anyCoordinates, (coordinates) => {
+                fc.property(coordinatesArbitrary, (coordinates) => {
                     expect(formatCoordinates(coordinates, format)).not.toMatch(
                         /NaN|e|-0\.0{6}|60'|60\.00"/,
                     )
@@ -102,7 +93,7 @@ describe('formatCoordinates', () => {
 
     it('produces an MGRS reference that decodes to within 2 m of the input', () => {
         fc.assert(
-            fc.property(gridCoordinates, (coordinates) => {
+            fc.property(gridCoordinatesArbitrary, (coordinates) => {
                 const [lon, lat] = toPoint(
                     formatCoordinates(coordinates, 'mgrs'),
                 )
@@ -115,7 +106,7 @@ describe('formatCoordinates', () => {
 
     it('produces a two-digit zone, a six-digit easting and a northing below 10,000 km in UTM', () => {
         fc.assert(
-            fc.property(gridCoordinates, (coordinates) => {
+            fc.property(gridCoordinatesArbitrary, (coordinates) => {
                 expect(formatCoordinates(coordinates, 'utm')).toMatch(
                     /^\d\d[C-X] \d{6}E \d{1,7}N$/,
                 )

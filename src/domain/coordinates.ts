@@ -1,6 +1,7 @@
 import { forward as convertToMgrs } from 'mgrs'
 import proj4 from 'proj4'
 import type { Coordinates } from './location'
+import { roundToDecimals } from './number'
 import type { CoordinateFormat } from './stampSettings'
 
 const CENTISECONDS_PER_MINUTE = 6000
@@ -29,14 +30,19 @@ function padDigits(value: number, digitCount: number): string {
 
 /** Six decimals, without a sign when the value rounds to zero. */
 export function formatDecimalDegrees(degrees: number): string {
-    return Number(degrees.toFixed(6)).toFixed(6)
+    return roundToDecimals(degrees, 6).toFixed(6)
 }
 
 function formatDmsAngle(angle: number, hemisphere: string): string {
-    const total = Math.round(Math.abs(angle) * CENTISECONDS_PER_DEGREE)
-    const degrees = Math.floor(total / CENTISECONDS_PER_DEGREE)
-    const minutes = Math.floor(total / CENTISECONDS_PER_MINUTE) % 60
-    const seconds = ((total % CENTISECONDS_PER_MINUTE) / 100).toFixed(2)
+    const totalCentiseconds = Math.round(
+        Math.abs(angle) * CENTISECONDS_PER_DEGREE,
+    )
+    const degrees = Math.floor(totalCentiseconds / CENTISECONDS_PER_DEGREE)
+    const minutes = Math.floor(totalCentiseconds / CENTISECONDS_PER_MINUTE) % 60
+    const seconds = (
+        (totalCentiseconds % CENTISECONDS_PER_MINUTE) /
+        100
+    ).toFixed(2)
     return `${degrees}°${padDigits(minutes, 2)}'${seconds.padStart(5, '0')}"${hemisphere}`
 }
 
@@ -48,8 +54,8 @@ function formatDms({ lat, lon }: Coordinates): string {
 
 function convertToUtm(coordinates: Coordinates): UtmPosition {
     // Rounding to 0.1 µm keeps floating-point error from putting zone, band and hemisphere on different sides of a border.
-    const lat = Number(coordinates.lat.toFixed(12))
-    const roundedLon = Number(coordinates.lon.toFixed(12))
+    const lat = roundToDecimals(coordinates.lat, 12)
+    const roundedLon = roundToDecimals(coordinates.lon, 12)
     const lon = roundedLon === 180 ? -180 : roundedLon
 
     // mgrs applies the Norway and Svalbard exceptions. Its projection is less exact than that of proj4.
@@ -63,7 +69,7 @@ function convertToUtm(coordinates: Coordinates): UtmPosition {
         zone,
         band: gridSquare.slice(-3, -2),
         // A central meridian can project to 499999.9999999999.
-        easting: Math.floor(Number(x.toFixed(6))),
+        easting: Math.floor(roundToDecimals(x, 6)),
         northing: Math.floor(y) + (lat < 0 ? SOUTHERN_FALSE_NORTHING_M : 0),
     }
 }

@@ -28,8 +28,6 @@ const DATE_STYLES = {
         month: 'long',
         year: 'numeric',
     },
-    /** Friday */
-    weekday: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
 const TWELVE_HOUR_STYLES = {
@@ -87,10 +85,10 @@ export function getLocalDateTime(
     timestamp: string,
     utcOffsetMinutes: number,
 ): LocalDateTime {
-    const shifted = new Date(
+    const localIsoText = new Date(
         Date.parse(timestamp) + utcOffsetMinutes * MS_PER_MINUTE,
     ).toISOString()
-    return { date: shifted.slice(0, 10), time: shifted.slice(11, 19) }
+    return { date: localIsoText.slice(0, 10), time: localIsoText.slice(11, 19) }
 }
 
 /** The wall-clock reading of `date` in the device's time zone. */

@@ -1,7 +1,7 @@
 import type { Coordinates } from './location'
+import { RADIANS_PER_DEGREE } from './number'
 
 const EARTH_RADIUS_M = 6_371_008.8
-const RADIANS_PER_DEGREE = Math.PI / 180
 export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 /** The great-circle distance by the haversine formula. */

@@ -6,10 +6,11 @@ import {
     buildStampSettings,
 } from '../../test/builders'
 import { decodeFakeJpeg, encodeFakeJpeg } from '../../test/fakes/fakeJpeg'
+import { createRangeArbitrary, PROPERTY_SEED } from '../../test/propertyTests'
 import { insertExif } from './exifWriter'
 import type { Photo } from './photo'
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 300 }
+const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 300 }
 const IMAGE = { width: 4032, height: 3024, content: 'scan data' }
 
 function writeAndReadTags(
@@ -17,15 +18,6 @@ function writeAndReadTags(
     jpeg = encodeFakeJpeg(IMAGE),
 ) {
     return loadTags(insertExif(jpeg, buildPhoto(overrides)), { expanded: true })
-}
-
-function createRangeArbitrary(min: number, max: number) {
-    return fc.oneof(
-        fc.double({ min, max, noNaN: true }),
-        fc
-            .integer({ min: 0, max: 1e9 })
-            .map((step) => min + ((max - min) * step) / 1e9),
-    )
 }
 
 describe('insertExif', () => {

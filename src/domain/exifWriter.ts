@@ -4,6 +4,7 @@ import type { CaptureSnapshot } from './captureSnapshot'
 import { formatIsoOffset, getLocalDateTime } from './dateTime'
 import { replaceExifSegment } from './jpeg'
 import type { Bearing, PhotoLocation } from './location'
+import { roundToDecimals } from './number'
 import { getVisibleLocation } from './photo'
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif
@@ -66,7 +67,7 @@ function buildGpsTags(location: PhotoLocation, bearing: Bearing | null): Tags {
         tags[GPSIFD.GPSHPositioningError] = encodeHundredths(accuracyM)
     }
     if (bearing) {
-        const degrees = Number(bearing.degrees.toFixed(2)) % 360
+        const degrees = roundToDecimals(bearing.degrees, 2) % 360
         tags[GPSIFD.GPSImgDirection] = encodeHundredths(degrees)
         tags[GPSIFD.GPSImgDirectionRef] =
             bearing.reference === 'true' ? 'T' : 'M'

@@ -4,6 +4,7 @@ import {
     buildPhoto,
     buildStampSettings,
 } from '../../test/builders'
+import { PROPERTY_SEED } from '../../test/propertyTests'
 import {
     appendCollisionSuffix,
     expandFileNamePattern,
@@ -12,7 +13,7 @@ import {
     sanitizePathSegment,
 } from './fileNames'
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 }
+const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 500 }
 
 const textArbitrary = fc.string({
     unit: fc.oneof(

@@ -20,13 +20,13 @@ const FALLBACK_DIRECTORY_NAME = 'Unsorted'
 const MAX_SEGMENT_BYTES = 200
 const TOKEN_PATTERN = /\{[^{}]*\}/g
 /** Reserved punctuation, control characters, lone surrogates and bidirectional overrides. */
-const FORBIDDEN_CHARACTERS =
+const FORBIDDEN_CHARACTER_PATTERN =
     /[/\\:*?"<>|\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu
 /** From the first to the last character that is neither a dot nor white space. */
-const TRIMMED_CONTENT = /[^.\s](?:[^]*[^.\s])?/
+const TRIMMED_CONTENT_PATTERN = /[^.\s](?:[^]*[^.\s])?/
 
 function trimDotsAndSpaces(text: string): string {
-    return TRIMMED_CONTENT.exec(text)?.[0] ?? ''
+    return TRIMMED_CONTENT_PATTERN.exec(text)?.[0] ?? ''
 }
 
 /** Cuts at a grapheme boundary, so no combining mark is separated from its base. */
@@ -50,7 +50,7 @@ function truncateSegment(segment: string, maxByteCount: number): string {
 /** Makes `text` safe as one directory or file name on every platform. The result can be empty. */
 export function sanitizePathSegment(text: string): string {
     const segment = text
-        .replace(FORBIDDEN_CHARACTERS, '')
+        .replace(FORBIDDEN_CHARACTER_PATTERN, '')
         .replaceAll('[', '(')
         .replaceAll(']', ')')
         .normalize('NFC')

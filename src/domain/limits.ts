@@ -1,4 +1,4 @@
-const BYTES_PER_MEGABYTE = 1_000_000
+export const BYTES_PER_MEGABYTE = 1_000_000
 
 export const MAX_NOTE_GRAPHEMES = 200
 /** Applies to report titles and to project, company and author names. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import { FractionSchema } from './schemaPrimitives'
 
 export const MARKUP_COLORS = [
     'red',
@@ -20,10 +21,9 @@ export const MARKUP_STROKE_WIDTH = 0.012
 export const LABEL_METRICS = { lineHeight: 1.5, paddingX: 0.5, paddingY: 0.1 }
 
 const ColorSchema = v.picklist(MARKUP_COLORS)
-const PositionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1))
 
 /** Fractions of the upright photo's width and height, from its top left corner. */
-const PointSchema = v.object({ x: PositionSchema, y: PositionSchema })
+const PointSchema = v.object({ x: FractionSchema, y: FractionSchema })
 
 export type Point = v.InferOutput<typeof PointSchema>
 

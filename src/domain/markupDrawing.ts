@@ -98,7 +98,7 @@ function getDistanceToBounds(
     )
 }
 
-/** The index of the shape nearest to `point`, or `null` if none is within touch distance. The topmost wins a tie. */
+/** The index of the shape nearest to `point`, or `null` if none is within touch distance. A tie selects the topmost. */
 export function findShapeIndex(
     shapes: readonly MarkupShape[],
     point: Point,

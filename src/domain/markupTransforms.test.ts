@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import * as v from 'valibot'
+import { PROPERTY_SEED } from '../../test/propertyTests'
 import { MarkupSchema, type MarkupShape } from './markup'
 import { rotateShape, scaleShape, translateShape } from './markupTransforms'
 
@@ -63,6 +64,6 @@ describe('markup transforms', () => {
             expect(v.is(MarkupSchema, { shapes })).toBe(true)
         })
 
-        fc.assert(property, { seed: 20270108 })
+        fc.assert(property, { seed: PROPERTY_SEED })
     })
 })

@@ -5,7 +5,8 @@ const HAN_DIGITS = '〇一二三四五六七八九零'
 const HAN_DIGIT_PATTERN = new RegExp(`[${HAN_DIGITS}]`, 'g')
 
 /** White space, zero-width characters and direction marks. */
-const IGNORED_CHARACTERS = /[\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
+const IGNORED_CHARACTER_PATTERN =
+    /[\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g
 
 /** Parses a typed non-negative integer. Returns `null` for any other text. */
 export function parseInteger(text: string): number | null {
@@ -13,6 +14,6 @@ export function parseInteger(text: string): number | null {
         .replace(HAN_DIGIT_PATTERN, (digit) =>
             String(HAN_DIGITS.indexOf(digit) % 10),
         )
-        .replace(IGNORED_CHARACTERS, '')
+        .replace(IGNORED_CHARACTER_PATTERN, '')
     return /^\d+$/.test(digits) ? Number(digits) : null
 }

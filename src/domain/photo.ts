@@ -7,6 +7,7 @@ import {
 import {
     CalendarDateSchema,
     CountSchema,
+    IdSchema,
     TimestampSchema,
 } from './schemaPrimitives'
 import { StampSettingsSchema, TemplateLayoutSchema } from './stampSettings'
@@ -39,7 +40,7 @@ const PhotoVersionSchema = v.object({
 })
 
 export const PhotoSchema = v.object({
-    id: v.pipe(v.string(), v.regex(/^[\w-]+$/)),
+    id: IdSchema,
     source: v.picklist(['camera', 'imported']),
     status: v.picklist(['stamped', 'pending_sync', 'sync_failed']),
     syncFailure: v.nullable(SyncFailureSchema),
@@ -113,6 +114,11 @@ export function hasStampedFile(photo: Photo): boolean {
 
 export function needsSync(photo: Photo): boolean {
     return photo.status !== 'stamped'
+}
+
+/** Excludes an unrendered photo, which is `pending_sync` while its first requests are in flight. */
+export function isAwaitingScan(photo: Photo): boolean {
+    return needsSync(photo) && hasStampedFile(photo)
 }
 
 /** False for an import and once the original is removed, because a stamp is never drawn over a stamp. */

@@ -1,4 +1,4 @@
-import { hasStampedFile, needsSync, type Photo } from './photo'
+import { isAwaitingScan, type Photo } from './photo'
 import { memoizeByIdentity } from './memoize'
 import type { PhotoDay } from './photoLibrary'
 import { parseSearchTerms, searchPhotoDay } from './photoSearch'
@@ -34,8 +34,7 @@ export function createDayFilter({
     const terms = parseSearchTerms(query)
     const isMatch = (photo: Photo): boolean =>
         photo.deletedAt === null &&
-        (category !== 'pending' ||
-            (needsSync(photo) && hasStampedFile(photo))) &&
+        (category !== 'pending' || isAwaitingScan(photo)) &&
         (category !== 'imported' || photo.source === 'imported') &&
         (projectName === undefined || photo.projectName === projectName) &&
         (directoryName === undefined || photo.directoryName === directoryName)

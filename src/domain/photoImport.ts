@@ -20,6 +20,9 @@ type CaptureTime = Pick<
     'capturedAt' | 'utcOffsetMinutes' | 'captureTimeKind'
 >
 
+/** The record fields that an import takes from its EXIF. */
+export type ImportedFields = CaptureTime & Pick<Photo, 'localDate' | 'location'>
+
 export function findExceededImportLimit(
     file: PixelSize & { readonly byteCount: number },
 ): ImportFailureCause | null {
@@ -51,11 +54,10 @@ function getCaptureTime(metadata: PhotoMetadata, now: Date): CaptureTime {
     }
 }
 
-/** The record fields that an import takes from its EXIF. */
 export function getImportedFields(
     metadata: PhotoMetadata,
     now: Date,
-): CaptureTime & Pick<Photo, 'localDate' | 'location'> {
+): ImportedFields {
     const captureTime = getCaptureTime(metadata, now)
     return {
         ...captureTime,

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from './memoize'
-import { hasStampedFile, needsSync, type Photo } from './photo'
+import { isAwaitingScan, type Photo } from './photo'
 
 /** All records of one `localDate`, newest first, including those in the recycle bin. */
 export interface PhotoDay {
@@ -25,10 +25,8 @@ export function createPhotoSelector(
     )
 }
 
-/** Excludes unrendered photos, which are `pending_sync` while their first requests are in flight. */
 export const selectUnsyncedPhotos = createPhotoSelector(
-    (photo) =>
-        photo.deletedAt === null && needsSync(photo) && hasStampedFile(photo),
+    (photo) => photo.deletedAt === null && isAwaitingScan(photo),
 )
 
 export const selectDeletedPhotos = createPhotoSelector(

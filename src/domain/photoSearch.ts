@@ -5,11 +5,12 @@ import type { PhotoDay } from './photoLibrary'
 /** The number of records after which `indexNextDays` returns. */
 const INDEX_BATCH_SIZE = 1000
 
-const NON_ASCII = /[\u0080-\uffff]/
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/
 /** Latin, Greek and Cyrillic accents. The breve of Cyrillic й is kept, because й is a separate letter. */
-const ACCENTS = /(?<!и)\u0306|[\u0300-\u0305\u0307-\u036f]/g
+const ACCENT_PATTERN = /(?<!и)\u0306|[\u0300-\u0305\u0307-\u036f]/g
 /** Arabic vowel marks, tatweel, joiners and direction marks. Indic vowel signs are spelling and are kept. */
-const OPTIONAL_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|[\u200c-\u200f]/g
+const OPTIONAL_CHARACTER_PATTERN =
+    /[\u064b-\u065f]|\u0670|\u0640|[\u200c-\u200f]/g
 
 /** Characters without a Unicode decomposition, and the smart quotes that iOS inserts. */
 const REPLACEMENTS: Readonly<Record<string, string>> = {
@@ -26,22 +27,22 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
     '“': '"',
     '”': '"',
 }
-const REPLACED_CHARACTERS = new RegExp(
+const REPLACED_CHARACTER_PATTERN = new RegExp(
     `[${Object.keys(REPLACEMENTS).join('')}]`,
     'g',
 )
 
 export function normalizeSearchText(text: string): string {
-    if (!NON_ASCII.test(text)) {
+    if (!NON_ASCII_PATTERN.test(text)) {
         return text.toLowerCase()
     }
     return text
         .normalize('NFKD')
         .toLowerCase()
-        .replace(ACCENTS, '')
-        .replace(OPTIONAL_CHARACTERS, '')
+        .replace(ACCENT_PATTERN, '')
+        .replace(OPTIONAL_CHARACTER_PATTERN, '')
         .replace(
-            REPLACED_CHARACTERS,
+            REPLACED_CHARACTER_PATTERN,
             (character) => REPLACEMENTS[character] ?? character,
         )
         .normalize('NFC')

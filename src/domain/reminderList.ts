@@ -1,15 +1,11 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from './dateTime'
+import { compareText } from './comparators'
+import { MS_PER_DAY } from './dateTime'
 import { memoizeByIdentity } from './memoize'
 import type { Reminder, ReminderState } from './reminder'
 
 /** About 440 KB of JSON, well below the 2 MB that Android can read as one value. */
 export const MAX_REMINDER_COUNT = 2000
 export const OVERDUE_RETENTION_DAYS = 30
-
-/** iOS discards pending notifications beyond 64. */
-const MAX_NOTIFICATION_COUNT = 60
-/** Android may deliver an inexact alarm this long after its time. */
-const MAX_DELIVERY_DELAY_MS = 60 * MS_PER_MINUTE
 
 export class ReminderError extends Error {
     readonly code: 'past_time' | 'limit_reached'
@@ -29,8 +25,8 @@ export function insertReminders(
     reminders: readonly Reminder[],
     newReminders: readonly Reminder[],
 ): Reminder[] {
-    const merged = [...reminders, ...newReminders].sort(
-        (a, b) => Number(a.fireAt > b.fireAt) - Number(a.fireAt < b.fireAt),
+    const merged = [...reminders, ...newReminders].sort((first, second) =>
+        compareText(first.fireAt, second.fireAt),
     )
     const excessCount = Math.max(merged.length - MAX_REMINDER_COUNT, 0)
     const evicted = new Set(
@@ -47,12 +43,12 @@ export function insertReminders(
     return merged.filter((reminder) => !evicted.has(reminder))
 }
 
-function getElapsedMs(reminder: Reminder, nowMs: number): number {
+export function getOverdueMs(reminder: Reminder, nowMs: number): number {
     return nowMs - Date.parse(reminder.fireAt)
 }
 
 export function isReminderDue(reminder: Reminder, nowMs: number): boolean {
-    return getElapsedMs(reminder, nowMs) >= 0
+    return getOverdueMs(reminder, nowMs) >= 0
 }
 
 /**
@@ -67,7 +63,7 @@ export function advanceReminders(
         .filter(
             (reminder) =>
                 reminder.state !== 'cancelled' &&
-                getElapsedMs(reminder, nowMs) <=
+                getOverdueMs(reminder, nowMs) <=
                     OVERDUE_RETENTION_DAYS * MS_PER_DAY,
         )
         .map((reminder) =>
@@ -75,45 +71,6 @@ export function advanceReminders(
                 ? { ...reminder, state: 'fired' }
                 : reminder,
         )
-}
-
-interface NotificationPlan {
-    readonly notificationIdsToCancel: readonly string[]
-    readonly remindersToSchedule: readonly Reminder[]
-}
-
-/**
- * Computes the changes that leave the operating system with the earliest reminders only.
- * @param pendingIds The notifications that the operating system has not delivered yet.
- */
-export function planNotifications(
-    reminders: readonly Reminder[],
-    pendingIds: readonly string[],
-    nowMs: number,
-): NotificationPlan {
-    const pendingIdSet = new Set<string | null>(pendingIds)
-    const isPending = (reminder: Reminder): boolean =>
-        pendingIdSet.has(reminder.notificationId)
-    const isAwaitingDelivery = (reminder: Reminder): boolean =>
-        reminder.state === 'scheduled' ||
-        (isPending(reminder) &&
-            getElapsedMs(reminder, nowMs) <= MAX_DELIVERY_DELAY_MS)
-
-    const earliestReminders = advanceReminders(reminders, nowMs)
-        .filter(isAwaitingDelivery)
-        .slice(0, MAX_NOTIFICATION_COUNT)
-    const retainedIds = new Set(
-        earliestReminders.map(({ notificationId }) => notificationId),
-    )
-
-    return {
-        notificationIdsToCancel: pendingIds.filter(
-            (id) => !retainedIds.has(id),
-        ),
-        remindersToSchedule: earliestReminders.filter(
-            (reminder) => !isPending(reminder),
-        ),
-    }
 }
 
 /** Upcoming and overdue reminders, earliest first. */

@@ -1,5 +1,9 @@
 import * as v from 'valibot'
-import { CalendarDateSchema, TimestampSchema } from './schemaPrimitives'
+import {
+    CalendarDateSchema,
+    IdSchema,
+    TimestampSchema,
+} from './schemaPrimitives'
 
 const PhotoIdsSchema = v.array(v.string())
 
@@ -34,7 +38,7 @@ export type PaperSize = ReportOptions['paperSize']
 const ReportDraftSchema = v.object({
     ...ReportOptionsSchema.entries,
     /** Also the name of the directory that holds the PDFs. */
-    id: v.pipe(v.string(), v.regex(/^[\w-]+$/)),
+    id: IdSchema,
     filter: ReportFilterSchema,
     /** Restricts `filter` to one project, unless it is manual. */
     projectFilter: v.nullable(v.string()),
@@ -74,8 +78,7 @@ export function isExported(report: Report): boolean {
 
 /** The PDF of a report that has exactly one volume, otherwise `null`. */
 export function getSinglePdfPath({ pdfPaths }: Report): string | null {
-    const [pdfPath = null, ...otherPaths] = pdfPaths
-    return otherPaths.length === 0 ? pdfPath : null
+    return pdfPaths.length === 1 ? (pdfPaths[0] ?? null) : null
 }
 
 /** An exported report reopens with the photos of its PDF, because a filter such as Today resolves differently later. */

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { PROPERTY_SEED } from '../../test/propertyTests'
 import {
     buildAgedPhoto,
     NOW_MS,
@@ -57,7 +58,7 @@ describe('resolveReportPhotos properties', () => {
                 ).toEqual(new Set(photos.filter(overlapsWindow)))
             })
 
-            fc.assert(property, { seed: 20270108 })
+            fc.assert(property, { seed: PROPERTY_SEED })
         },
     )
 
@@ -91,6 +92,6 @@ describe('resolveReportPhotos properties', () => {
             },
         )
 
-        fc.assert(property, { seed: 20270108 })
+        fc.assert(property, { seed: PROPERTY_SEED })
     })
 })

@@ -1,6 +1,6 @@
 import {
     buildAgedPhoto,
-    buildIndex,
+    buildPhotoLookup,
     NOW_MS,
     resolvePhotos,
     ROLLING_FILTERS,
@@ -117,7 +117,7 @@ describe('resolveReportPhotos', () => {
         })
 
         expect(
-            resolveReportPhotos(buildIndex(photos), criteria, NOW_MS),
+            resolveReportPhotos(buildPhotoLookup(photos), criteria, NOW_MS),
         ).toEqual({ photos: [], excludedCount: 1 })
     })
 
@@ -125,11 +125,11 @@ describe('resolveReportPhotos', () => {
         const photo = buildAgedPhoto(90 * MS_PER_DAY)
         const readAssignedDate = jest.fn(() => null)
         Object.defineProperty(photo, 'assignedDate', { get: readAssignedDate })
-        const index = buildIndex([photo])
+        const lookup = buildPhotoLookup([photo])
 
         for (const [type] of ROLLING_FILTERS) {
             resolveReportPhotos(
-                index,
+                lookup,
                 buildReport({ filter: { type } }),
                 NOW_MS,
             )

@@ -32,7 +32,7 @@ export interface ResolvedReport {
     readonly excludedCount: number
 }
 
-interface PhotoIndex extends Pick<PhotoLibrary, 'days'> {
+interface PhotoLookup extends Pick<PhotoLibrary, 'days'> {
     readonly getPhoto: (id: string) => Photo | undefined
 }
 
@@ -135,7 +135,7 @@ function findPhotosInPeriod(
 
 /** Linear in the number of days and matches. The photos of other days are read once and cached. */
 export function resolveReportPhotos(
-    { days, getPhoto }: PhotoIndex,
+    { days, getPhoto }: PhotoLookup,
     criteria: ReportCriteria,
     nowMs: number,
 ): ResolvedReport {

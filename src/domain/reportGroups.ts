@@ -1,3 +1,4 @@
+import { compareCaptureTimes, compareText } from './comparators'
 import type { Photo } from './photo'
 
 export interface ReportGroup {
@@ -14,10 +15,6 @@ export function getReportDate(photo: Photo): string | null {
     )
 }
 
-function compareText(first: string, second: string): number {
-    return Number(first > second) - Number(first < second)
-}
-
 function compareGroups(first: ReportGroup, second: ReportGroup): number {
     if (first.date === null || second.date === null) {
         return first.date === null ? 1 : -1
@@ -27,9 +24,7 @@ function compareGroups(first: ReportGroup, second: ReportGroup): number {
 
 /** Groups are oldest first with Undated last. Photos within a group are in capture order. */
 export function groupReportPhotos(photos: readonly Photo[]): ReportGroup[] {
-    const sortedPhotos = [...photos].sort((first, second) =>
-        compareText(first.capturedAt, second.capturedAt),
-    )
+    const sortedPhotos = [...photos].sort(compareCaptureTimes)
     const photosByDate = new Map<string | null, Photo[]>()
     for (const photo of sortedPhotos) {
         const date = getReportDate(photo)

@@ -38,3 +38,7 @@ export function applySavedNoteText(
     const isSavedText = notes.some((note) => note.text === draftText)
     return isSavedText ? noteText : joinParts([draftText, noteText])
 }
+
+export function renumberNotes(notes: readonly SavedNote[]): SavedNote[] {
+    return notes.map((note, order) => ({ ...note, order }))
+}

@@ -7,3 +7,8 @@ export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp())
 export const CalendarDateSchema = v.pipe(v.string(), v.isoDate())
 
 export const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0))
+
+export const FractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1))
+
+/** An id that is also safe as a file or directory name. */
+export const IdSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/))

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 import { LANGUAGES } from './languages'
 import { ALTITUDE_DATUMS } from './location'
+import { FractionSchema } from './schemaPrimitives'
 
 export const COORDINATE_FORMATS = ['decimal', 'dms', 'utm', 'mgrs'] as const
 export const ALTITUDE_MODES = [...ALTITUDE_DATUMS, 'off'] as const
@@ -33,8 +34,6 @@ export type CoordinateFormat = StampSettings['coordFormat']
 export type UnitSystem = StampSettings['units']
 export type HourCycle = StampSettings['hourCycle']
 export type WeatherLayout = StampSettings['weatherLayout']
-
-const FractionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1))
 
 export const TemplateLayoutSchema = v.object({
     x: FractionSchema,

@@ -16,8 +16,13 @@ export const TEMPORARY_DIRECTORY = `${INTERNAL_DIRECTORY}/temporary`
 
 export type PhotoName = Pick<Photo, 'directoryName' | 'fileName'>
 
+/** The stamped file's path below `PHOTOS_DIRECTORY`, such as `Bridge/Bridge_13.jpg`. */
+export function getPhotoDisplayPath(photo: PhotoName): string {
+    return `${photo.directoryName}/${photo.fileName}.jpg`
+}
+
 export function getStampedPath(photo: PhotoName): string {
-    return `${PHOTOS_DIRECTORY}/${photo.directoryName}/${photo.fileName}.jpg`
+    return `${PHOTOS_DIRECTORY}/${getPhotoDisplayPath(photo)}`
 }
 
 /** Equal for two names that a case-insensitive file system treats as one. */

@@ -1,3 +1,4 @@
+import { getMinContrastRatio } from '../../test/contrastRatio'
 import { TEMPLATE_PALETTES } from './templatePalettes'
 import {
     clampTemplateLayout,
@@ -7,35 +8,6 @@ import {
 } from './templates'
 
 const LAYOUT_IDS = [...new Set(TEMPLATES.map(({ layoutId }) => layoutId))]
-
-/** The WCAG relative luminance of `#RRGGBB` or `#RRGGBBAA` over a gray of `photoLevel` in [0, 1]. */
-function getLuminance(color: string, photoLevel: number) {
-    const [red = 0, green = 0, blue = 0, alpha = 1] = Array.from(
-        color.matchAll(/\w\w/g),
-        ([hex]) => parseInt(hex, 16) / 255,
-    )
-    function linearizeChannel(channel: number) {
-        const value = channel * alpha + photoLevel * (1 - alpha)
-        return value <= 0.04045
-            ? value / 12.92
-            : ((value + 0.055) / 1.055) ** 2.4
-    }
-    return (
-        0.2126 * linearizeChannel(red) +
-        0.7152 * linearizeChannel(green) +
-        0.0722 * linearizeChannel(blue)
-    )
-}
-
-function getWorstContrast(foreground: string, background: string) {
-    const ratios = [0, 1].map((photoLevel) => {
-        const ratio =
-            (getLuminance(foreground, photoLevel) + 0.05) /
-            (getLuminance(background, photoLevel) + 0.05)
-        return Math.max(ratio, 1 / ratio)
-    })
-    return Math.min(...ratios)
-}
 
 describe('TEMPLATES', () => {
     it('has 36 unique ids', () => {
@@ -61,16 +33,16 @@ describe('TEMPLATES', () => {
         'has a contrast of 4.5:1 over white and black in palette %s',
         (_name, palette) => {
             expect(
-                getWorstContrast(palette.text, palette.surface),
+                getMinContrastRatio(palette.text, palette.surface),
             ).toBeGreaterThanOrEqual(4.5)
             expect(
-                getWorstContrast(palette.muted, palette.surface),
+                getMinContrastRatio(palette.muted, palette.surface),
             ).toBeGreaterThanOrEqual(4.5)
             expect(
-                getWorstContrast(palette.accent, palette.surface),
+                getMinContrastRatio(palette.accent, palette.surface),
             ).toBeGreaterThanOrEqual(4.5)
             expect(
-                getWorstContrast(palette.onAccent, palette.accent),
+                getMinContrastRatio(palette.onAccent, palette.accent),
             ).toBeGreaterThanOrEqual(4.5)
         },
     )

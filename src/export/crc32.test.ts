@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 import { crc32 } from 'node:zlib'
+import { PROPERTY_SEED } from '../../test/propertyTests'
 import { computeCrc32 } from './crc32'
 
 describe('computeCrc32', () => {
@@ -18,6 +19,7 @@ describe('computeCrc32', () => {
                     expect(computeCrc32(bytes)).toBe(crc32(bytes))
                 },
             ),
+            { seed: PROPERTY_SEED },
         )
     })
 })

@@ -1,6 +1,5 @@
+import { APP_NAME } from '../domain/appName'
 import { sanitizePathSegment } from '../domain/fileNames'
-
-const DEFAULT_EXPORT_NAME = 'Trigpoint'
 
 /** `Bridge.zip`, or `Bridge (02).zip` for part 2 of 10. The padding keeps parts in order in a file list. */
 export function formatExportFileName(
@@ -9,7 +8,7 @@ export function formatExportFileName(
     partNumber = 1,
     partCount = 1,
 ): string {
-    const baseName = sanitizePathSegment(name) || DEFAULT_EXPORT_NAME
+    const baseName = sanitizePathSegment(name) || APP_NAME
     const paddedNumber = String(partNumber).padStart(
         String(partCount).length,
         '0',

@@ -1,5 +1,6 @@
 import { formatIsoOffset, getLocalDateTime } from '../domain/dateTime'
 import { getCurrentSha256, hasEditedNote } from '../domain/integrity'
+import { roundToDecimals } from '../domain/number'
 import { getVisibleLocation, type Photo } from '../domain/photo'
 import { getStampedPath } from '../domain/storagePaths'
 import type { ExportPhoto, StampedFileStatus } from './exportPhoto'
@@ -35,12 +36,12 @@ export type ExportRow = Readonly<{
     file_status: StampedFileStatus | 'changed'
 }>
 
-function roundValue(
+function roundOptionalValue(
     value: number | null | undefined,
     decimalCount: number,
 ): number | null {
     return typeof value === 'number'
-        ? Number(value.toFixed(decimalCount))
+        ? roundToDecimals(value, decimalCount)
         : null
 }
 
@@ -75,19 +76,19 @@ export function buildExportRow({
         note: photo.dynamicNote,
         permanent_note: photo.permanentNote,
         project: photo.projectName,
-        latitude: roundValue(location?.lat, 6),
-        longitude: roundValue(location?.lon, 6),
-        accuracy_m: roundValue(location?.accuracyM, 1),
-        altitude_msl_m: roundValue(location?.altitudeMsl, 1),
-        altitude_hae_m: roundValue(location?.altitudeHae, 1),
+        latitude: roundOptionalValue(location?.lat, 6),
+        longitude: roundOptionalValue(location?.lon, 6),
+        accuracy_m: roundOptionalValue(location?.accuracyM, 1),
+        altitude_msl_m: roundOptionalValue(location?.altitudeMsl, 1),
+        altitude_hae_m: roundOptionalValue(location?.altitudeHae, 1),
         location_simulated: location?.isMocked ?? null,
         bearing_deg: bearing && Math.round(bearing.degrees) % 360,
         bearing_reference: bearing?.reference ?? null,
         address: location && photo.address,
         weather: weather?.condition ?? null,
-        temperature_c: roundValue(weather?.tempC, 1),
-        humidity_pct: roundValue(weather?.humidityPct, 0),
-        wind_m_s: roundValue(weather?.windMs, 1),
+        temperature_c: roundOptionalValue(weather?.tempC, 1),
+        humidity_pct: roundOptionalValue(weather?.humidityPct, 0),
+        wind_m_s: roundOptionalValue(weather?.windMs, 1),
         imported: photo.source === 'imported',
         date_assigned: photo.assignedDate !== null,
         note_edited: hasEditedNote(photo),

@@ -23,10 +23,16 @@ describe('buildKml', () => {
         expect(kml).toContain('&amp;lt;b&amp;gt;]]&amp;gt;')
     })
 
-    it('replaces characters that XML forbids and keeps emoji', () => {
-        const kml = buildSinglePhotoKml({ dynamicNote: 'a\u0001b\uD800c🚧' })
+    it('replaces characters that XML forbids', () => {
+        const kml = buildSinglePhotoKml({ dynamicNote: 'a\u0001b\uD800c' })
 
-        expect(kml).toContain('<value>a b c🚧</value>')
+        expect(kml).toContain('<value>a b c</value>')
+    })
+
+    it('keeps a surrogate pair', () => {
+        const kml = buildSinglePhotoKml({ dynamicNote: '🚧' })
+
+        expect(kml).toContain('<value>🚧</value>')
     })
 
     it('omits a hidden location', () => {

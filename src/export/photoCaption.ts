@@ -27,7 +27,7 @@ interface CaptionField {
     readonly value: string
 }
 
-/** The text that accompanies a picture in a PDF block and in a KMZ balloon. */
+/** The text that accompanies an image in a PDF block and in a KMZ balloon. */
 export interface PhotoCaption {
     readonly number: number
     readonly fileName: string

@@ -18,7 +18,7 @@ async function loadStore(keyValueStorage = createFakeKeyValueStorage()) {
     return { store, keyValueStorage, reportUnreadableKey }
 }
 
-function createStorageWith(text: string) {
+function createStorageWithValue(text: string) {
     const keyValueStorage = createFakeKeyValueStorage()
     keyValueStorage.values.set('counter', text)
     return keyValueStorage
@@ -35,7 +35,7 @@ it('loads an update after a restart', async () => {
 
 it('fills a field that the stored value lacks with its default', async () => {
     const { store } = await loadStore(
-        createStorageWith('{"version":1,"data":{"count":2}}'),
+        createStorageWithValue('{"version":1,"data":{"count":2}}'),
     )
 
     expect(store.getState()).toEqual({ count: 2, label: 'default' })
@@ -67,14 +67,16 @@ describe.each([
     ['an invalid field', '{"version":1,"data":{"count":"two"}}'],
 ])('a stored value with %s', (_description, text) => {
     it('is reported', async () => {
-        const { reportUnreadableKey } = await loadStore(createStorageWith(text))
+        const { reportUnreadableKey } = await loadStore(
+            createStorageWithValue(text),
+        )
 
         expect(reportUnreadableKey).toHaveBeenCalledWith('counter')
     })
 
     it('is not overwritten by an update', async () => {
         const { store, keyValueStorage } = await loadStore(
-            createStorageWith(text),
+            createStorageWithValue(text),
         )
 
         await store.updateState({ count: 5 })
@@ -84,7 +86,7 @@ describe.each([
 
     it('is superseded by an update after a restart', async () => {
         const { store, keyValueStorage } = await loadStore(
-            createStorageWith(text),
+            createStorageWithValue(text),
         )
         await store.updateState({ count: 5 })
 

@@ -30,7 +30,7 @@ function findPartitionIndex<Item>(
     return low
 }
 
-/** Applies the part of `change` that concerns `day`. An updated record keeps its position among equal times. */
+/** Applies the part of `change` that concerns `day`. An updated record keeps its index among equal times. */
 function getChangedPhotos(day: PhotoDay, change: PhotoChange): Photo[] {
     const removed = new Set(change.removed)
     const addedById = new Map(

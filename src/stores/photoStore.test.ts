@@ -75,7 +75,7 @@ describe('loading', () => {
         expect(await loadIds(await openStore(services))).toHaveLength(250)
     })
 
-    it('does not revive the older copy of a removed record', async () => {
+    it('does not reload the older copy of a removed record', async () => {
         const services = createFakeServices()
         for (const key of ['photos/0', 'photos/1']) {
             services.keyValueStorage.values.set(
@@ -157,7 +157,7 @@ describe('writing', () => {
         ).toEqual([true, false, true])
     })
 
-    it('keeps the position of an updated record among equal capture times', async () => {
+    it('keeps the index of an updated record among equal capture times', async () => {
         const { store } = await createLibrary(
             buildPhotos(3, { capturedAt: '2025-01-01T00:00:00.000Z' }),
         )

@@ -47,7 +47,7 @@ export function createPhotoStore(
         isFullyLoaded: false,
     }))
     const table = createPhotoTable(services)
-    const index = createPhotoIndex()
+    const photoIndex = createPhotoIndex()
     const sidecarQueue = new PQueue({ concurrency: 1 })
     let olderShardIndices: readonly number[] | null = null
     let olderShardsLoad: Promise<void> | null = null
@@ -55,11 +55,11 @@ export function createPhotoStore(
     async function loadNewestShard(): Promise<void> {
         const [newestIndex, ...olderIndices] = await table.openTable()
         if (newestIndex !== undefined) {
-            index.applyChange(await table.loadShard(newestIndex))
+            photoIndex.applyChange(await table.loadShard(newestIndex))
         }
         olderShardIndices = olderIndices
         setState({
-            days: index.getDays(),
+            days: photoIndex.getDays(),
             isFullyLoaded: olderIndices.length === 0,
         })
     }
@@ -67,15 +67,15 @@ export function createPhotoStore(
     async function loadShards(shardIndices: readonly number[]): Promise<void> {
         // Doubling the interval keeps the subscribers' total work linear in the library size.
         let nextNotificationCount = 1
-        for (const [position, shardIndex] of shardIndices.entries()) {
-            index.applyChange(await table.loadShard(shardIndex))
-            if (position + 1 === nextNotificationCount) {
+        for (const [loadIndex, shardIndex] of shardIndices.entries()) {
+            photoIndex.applyChange(await table.loadShard(shardIndex))
+            if (loadIndex + 1 === nextNotificationCount) {
                 nextNotificationCount *= 2
-                setState({ days: index.getDays() })
+                setState({ days: photoIndex.getDays() })
             }
         }
         if (!store.getState().isFullyLoaded) {
-            setState({ days: index.getDays(), isFullyLoaded: true })
+            setState({ days: photoIndex.getDays(), isFullyLoaded: true })
         }
     }
 
@@ -90,15 +90,15 @@ export function createPhotoStore(
     }
 
     async function loadPhotos(ids: readonly string[]): Promise<Photo[]> {
-        if (!ids.every((id) => index.getPhoto(id))) {
+        if (!ids.every((id) => photoIndex.getPhoto(id))) {
             await waitForAllShards()
         }
-        return ids.flatMap((id) => index.getPhoto(id) ?? [])
+        return ids.flatMap((id) => photoIndex.getPhoto(id) ?? [])
     }
 
     function writeSidecar(id: string): Promise<void> {
         return sidecarQueue.add(async () => {
-            const photo = index.getPhoto(id)
+            const photo = photoIndex.getPhoto(id)
             if (photo) {
                 await writeJsonFile(fileSystem, getSidecarPath(id), photo)
             }
@@ -112,12 +112,12 @@ export function createPhotoStore(
         const changes: PhotoChange[] = []
         try {
             await writeShards((change) => {
-                index.applyChange(change)
+                photoIndex.applyChange(change)
                 changes.push(change)
             })
         } finally {
             if (changes.some((change) => change !== NO_CHANGE)) {
-                setState({ days: index.getDays() })
+                setState({ days: photoIndex.getDays() })
             }
             for (const { id } of changes.flatMap(({ added }) => added)) {
                 // The shard is authoritative, so a failed sidecar does not fail the change.
@@ -169,9 +169,9 @@ export function createPhotoStore(
         ...store,
         loadNewestShard,
         waitForAllShards,
-        getPhoto: index.getPhoto,
+        getPhoto: photoIndex.getPhoto,
         loadPhotos,
-        countPhotosNamed: index.countPhotosNamed,
+        countPhotosNamed: photoIndex.countPhotosNamed,
         getDamagedShardKeys: table.getDamagedKeys,
         addPhotos,
         updatePhotos: transformPhotos,

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import type { Database } from '../db/database'
 import { deserializeValue, serializeValue } from '../db/format'
+import { compareText } from '../domain/comparators'
 import { ReportSchema, type Report } from '../domain/report'
 import type { ReadonlyStore } from './persistedStore'
 
@@ -32,9 +33,8 @@ export function createReportStore({
     let pendingLoad: Promise<readonly Report[]> | null = null
 
     function publishReports(): readonly Report[] {
-        const reports = [...reportsById.values()].sort(
-            (first, second) =>
-                Date.parse(second.createdAt) - Date.parse(first.createdAt),
+        const reports = [...reportsById.values()].sort((first, second) =>
+            compareText(second.createdAt, first.createdAt),
         )
         setState({ reports })
         return reports

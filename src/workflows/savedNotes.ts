@@ -1,31 +1,18 @@
 import { randomUUID } from 'expo-crypto'
 import { MAX_NOTE_GRAPHEMES } from '../domain/limits'
-import type { SavedNote } from '../domain/savedNotes'
-import { countGraphemes } from '../domain/text'
+import { renumberNotes, type SavedNote } from '../domain/savedNotes'
+import { assertGraphemeCount } from '../domain/text'
 import type { Dependencies } from './dependencies'
-
-function assertValidText(text: string): void {
-    const graphemeCount = countGraphemes(text)
-    if (graphemeCount < 1 || graphemeCount > MAX_NOTE_GRAPHEMES) {
-        throw new RangeError(
-            `text must have [1, ${MAX_NOTE_GRAPHEMES}] graphemes, received ${graphemeCount}`,
-        )
-    }
-}
-
-function assignOrder(notes: readonly SavedNote[]): SavedNote[] {
-    return notes.map((note, order) => ({ ...note, order }))
-}
 
 /** Stores `note` at index `note.order`, replacing the note with the same id. Edits, moves and restores use it. */
 export async function upsertSavedNote(
     { noteStore }: Dependencies,
     note: SavedNote,
 ): Promise<void> {
-    assertValidText(note.text)
+    assertGraphemeCount('note.text', note.text, [1, MAX_NOTE_GRAPHEMES])
     const notes = noteStore.getState().notes.filter(({ id }) => id !== note.id)
     notes.splice(note.order, 0, note)
-    await noteStore.updateState({ notes: assignOrder(notes) })
+    await noteStore.updateState({ notes: renumberNotes(notes) })
 }
 
 /** Appends a note and resolves with its id. */
@@ -59,7 +46,7 @@ export async function deleteSavedNote(
     const { notes, selectedNoteId } = dependencies.noteStore.getState()
     const wasSelected = selectedNoteId === note.id
     await dependencies.noteStore.updateState({
-        notes: assignOrder(notes.filter(({ id }) => id !== note.id)),
+        notes: renumberNotes(notes.filter(({ id }) => id !== note.id)),
         selectedNoteId: wasSelected ? null : selectedNoteId,
     })
 

@@ -1,3 +1,4 @@
+import { basename } from 'node:path'
 import { buildPhoto } from '../../test/builders'
 import { createTestDependencies } from '../../test/createTestDependencies'
 import { decodeFakeJpeg } from '../../test/fakes/fakeJpeg'
@@ -9,25 +10,21 @@ async function createSharingFixture(overrides: Partial<Photo> = {}) {
     const { dependencies, services } = await createTestDependencies({
         photos: [photo],
     })
-    const sharedFiles: { name: string | undefined; content: string }[] = []
-    jest.spyOn(services.fileSharer, 'shareFile').mockImplementation(
-        async (path) => {
-            const { content } = decodeFakeJpeg(
-                await services.fileSystem.readBytes(path),
-            )
-            sharedFiles.push({ name: path.split('/').at(-1), content })
-        },
-    )
-    return { dependencies, sharedFiles }
+    const listSharedFiles = () =>
+        services.fileSharer.sharedFiles.map(({ path, bytes }) => ({
+            name: basename(path),
+            content: decodeFakeJpeg(bytes).content,
+        }))
+    return { dependencies, listSharedFiles }
 }
 
 describe('shareStampedPhoto', () => {
     it('shares the stamped file', async () => {
-        const { dependencies, sharedFiles } = await createSharingFixture()
+        const { dependencies, listSharedFiles } = await createSharingFixture()
 
         await shareStampedPhoto(dependencies, 'pump')
 
-        expect(sharedFiles).toEqual([
+        expect(listSharedFiles()).toEqual([
             { name: 'Bridge_1.jpg', content: 'stamped pump' },
         ])
     })
@@ -49,7 +46,7 @@ describe('shareStampedPhoto', () => {
 
 describe('shareOriginalPhoto', () => {
     it('shares the original under the file name on each call', async () => {
-        const { dependencies, sharedFiles } = await createSharingFixture()
+        const { dependencies, listSharedFiles } = await createSharingFixture()
 
         await shareOriginalPhoto(dependencies, 'pump')
         await shareOriginalPhoto(dependencies, 'pump')
@@ -58,7 +55,7 @@ describe('shareOriginalPhoto', () => {
             name: 'Bridge_1_original.jpg',
             content: 'original pump',
         }
-        expect(sharedFiles).toEqual([expected, expected])
+        expect(listSharedFiles()).toEqual([expected, expected])
     })
 
     it('rejects a photo without an original', async () => {

@@ -24,7 +24,15 @@ async function importAndSelectPhotos() {
     return app
 }
 
-describe('acceptance check 8: imported photos and date assignment', () => {
+async function exportAssignedPhotos() {
+    const { user, services, pickDateTime } = await importAndSelectPhotos()
+    await pickDateTime(new Date('2027-03-03T12:00:00'))
+    await pressButton(user, 'Export PDF')
+    await advanceTime(2000)
+    return services
+}
+
+describe('imported photos and date assignment', () => {
     it.each(['00:00', '23:59'])(
         'moves imports from Undated to 3 March when the picker returns %s',
         async (time) => {
@@ -45,11 +53,7 @@ describe('acceptance check 8: imported photos and date assignment', () => {
     )
 
     it('lists both imports under 3 March in the exported PDF', async () => {
-        const { user, services, pickDateTime } = await importAndSelectPhotos()
-        await pickDateTime(new Date('2027-03-03T12:00:00'))
-
-        await pressButton(user, 'Export PDF')
-        await advanceTime(2000)
+        const services = await exportAssignedPhotos()
 
         const html = services.pdfPrinter.requests
             .map((request) => request.html)
@@ -61,6 +65,11 @@ describe('acceptance check 8: imported photos and date assignment', () => {
             'orientation_1',
             'orientation_6',
         ])
+    })
+
+    it('shares the exported PDF', async () => {
+        const services = await exportAssignedPhotos()
+
         expect(services.fileSharer.sharedFiles).toMatchObject([
             { mimeType: 'application/pdf' },
         ])

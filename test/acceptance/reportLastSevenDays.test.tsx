@@ -3,7 +3,7 @@ import { buildPhoto } from '../builders'
 import { pressButton } from '../cameraActions'
 import { advanceTime, renderApp } from '../renderApp'
 
-describe('acceptance check 9: last 7 days filter', () => {
+describe('last 7 days filter', () => {
     it("lists today's photo but not the one from 10 days ago", async () => {
         const { user } = await renderApp({
             route: '/reports',

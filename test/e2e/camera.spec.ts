@@ -46,13 +46,13 @@ test('a drag in landscape moves the stamp along the axes of the photo', async ({
 }) => {
     await app.open('/', { simulator: { camera: { orientation: 'landscape' } } })
     await waitForLiveAddress(page)
-    const before = await getBoundingBox(getStampPanel(page))
-    const directionX = before.x < 100 ? 1 : -1
+    const initialBox = await getBoundingBox(getStampPanel(page))
+    const directionX = initialBox.x < 100 ? 1 : -1
 
     await dragElement(getStampPanel(page), { x: directionX * 150, y: 0 })
 
-    const after = await getBoundingBox(getStampPanel(page))
-    expect((after.x - before.x) * directionX).toBeGreaterThan(100)
+    const finalBox = await getBoundingBox(getStampPanel(page))
+    expect((finalBox.x - initialBox.x) * directionX).toBeGreaterThan(100)
     expect(await getStoredLayout(page)).toMatchObject({
         x: 0,
         y: expect.closeTo(0.5, 0.5),

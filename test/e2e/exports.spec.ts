@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test'
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
+import type { AppDriver } from '../browser/appDriver'
 import {
     exportLibraryPdf,
     openExportSheet,
@@ -32,22 +34,41 @@ const SAMPLES = {
     ],
 }
 
-test('a PDF passes qpdf and has selectable text and 1200 px JPEG images', async ({
+async function exportSamplePdf(app: AppDriver, page: Page) {
+    await app.open('/reports', { samples: SAMPLES })
+    return exportLibraryPdf(app, page)
+}
+
+test('a report is shared as a valid PDF named after its title', async ({
     app,
     page,
 }) => {
-    await app.open('/reports', { samples: SAMPLES })
+    const { name, path } = await exportSamplePdf(app, page)
 
-    const { name, path } = await exportLibraryPdf(app, page)
-
-    const text = readPdfPages(path).join('')
     expect(name).toBe('Weekly inspection.pdf')
     expect(runCommand('qpdf', ['--check', path])).toContain(
         'No syntax or stream encoding errors',
     )
+})
+
+test('a PDF has the visible values as selectable text', async ({
+    app,
+    page,
+}) => {
+    const { path } = await exportSamplePdf(app, page)
+
+    const text = readPdfPages(path).join('')
     expect(text).toContain('<script>alert(1)</script>')
     expect(text).toContain('51.500700, -0.124600')
     expect(text).not.toContain('12.3456')
+})
+
+test('a PDF embeds each photo as a 1200 px JPEG of under 175 KB', async ({
+    app,
+    page,
+}) => {
+    const { path } = await exportSamplePdf(app, page)
+
     expect(listPdfImages(path)).toEqual(
         Array(3).fill({ longSide: 1200, encoding: 'jpeg' }),
     )

@@ -1,3 +1,4 @@
+import { readJpegSize } from '../../src/domain/jpeg'
 import type { PixelSize } from '../../src/domain/photo'
 
 /** `content` is text that substitutes for pixels, so that a test can tell images apart. */
@@ -7,7 +8,6 @@ export interface FakeImage extends PixelSize {
 
 const START_OF_IMAGE = 0xffd8
 const START_OF_FRAME = 0xffc0
-const START_OF_PROGRESSIVE_FRAME = 0xffc2
 const START_OF_SCAN = 0xffda
 const END_OF_IMAGE = 0xffd9
 
@@ -22,6 +22,10 @@ function encodeSegment(marker: number, payload: number[]) {
         ...payload,
     ]
 }
+
+const SCAN_HEADER = Buffer.from(
+    encodeSegment(START_OF_SCAN, [1, 1, 0, 0, 63, 0]),
+)
 
 /** Encodes a JPEG with a valid segment structure whose scan data is `content`. */
 export function encodeFakeJpeg({
@@ -40,34 +44,19 @@ export function encodeFakeJpeg({
             0x11,
             0,
         ]),
-        ...encodeSegment(START_OF_SCAN, [1, 1, 0, 0, 63, 0]),
+        ...SCAN_HEADER,
         ...Buffer.from(content),
         ...encodeUint16(END_OF_IMAGE),
     ])
 }
 
-/** Throws if `bytes` is not a JPEG. Ignores the EXIF orientation. */
+/** Throws if `bytes` is not a JPEG. Ignores the EXIF orientation. The `content` of a real JPEG is empty. */
 export function decodeFakeJpeg(bytes: Uint8Array): FakeImage {
     const buffer = Buffer.from(bytes)
-    if (buffer.readUInt16BE(0) !== START_OF_IMAGE) {
-        throw new Error('bytes must start with the JPEG SOI marker')
-    }
-
-    let size = { width: 0, height: 0 }
-    let offset = 2
-    let marker = 0
-    while (marker !== START_OF_SCAN) {
-        marker = buffer.readUInt16BE(offset)
-        if (
-            marker === START_OF_FRAME ||
-            marker === START_OF_PROGRESSIVE_FRAME
-        ) {
-            size = {
-                height: buffer.readUInt16BE(offset + 5),
-                width: buffer.readUInt16BE(offset + 7),
-            }
-        }
-        offset += 2 + buffer.readUInt16BE(offset + 2)
-    }
-    return { ...size, content: buffer.subarray(offset, -2).toString() }
+    const headerOffset = buffer.indexOf(SCAN_HEADER)
+    const content =
+        headerOffset < 0
+            ? ''
+            : buffer.subarray(headerOffset + SCAN_HEADER.length, -2).toString()
+    return { ...readJpegSize(bytes), content }
 }

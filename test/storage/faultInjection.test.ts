@@ -38,7 +38,7 @@ interface Scenario {
     readonly runWorkflow: (pipeline: Pipeline, id: string) => Promise<unknown>
 }
 
-async function captureAndDelete(pipeline: Pipeline) {
+async function createDeletedPhoto(pipeline: Pipeline) {
     const photo = await captureAndRender(pipeline)
     await deletePhotos(pipeline.dependencies, [photo.id])
     return photo
@@ -87,7 +87,7 @@ const SCENARIOS: Scenario[] = [
     },
     {
         name: 'restore',
-        createPhoto: captureAndDelete,
+        createPhoto: createDeletedPhoto,
         runWorkflow: ({ dependencies }, id) =>
             restorePhotos(dependencies, [id]),
     },
@@ -201,7 +201,7 @@ describe.each(FAULT_KINDS)(
             const runs = await listInterruptedRuns(
                 {
                     name: 'purge',
-                    createPhoto: captureAndDelete,
+                    createPhoto: createDeletedPhoto,
                     runWorkflow: ({ dependencies }, id) =>
                         purgePhotos(dependencies, [id]),
                 },

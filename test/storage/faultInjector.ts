@@ -21,36 +21,40 @@ export function createFaultInjector(
         reportKill = resolve
     })
 
-    function isFaulty(needsSpace: boolean) {
+    /** Counts one operation and returns whether it must fail. */
+    function consumeOperation(needsSpace: boolean) {
         remainingCount -= 1
-        const persists = kind === 'kill' || (kind === 'full disk' && needsSpace)
+        const isPersistent =
+            kind === 'kill' || (kind === 'full disk' && needsSpace)
         const hasFault =
-            remainingCount === -1 || (remainingCount < -1 && persists)
+            remainingCount === -1 || (remainingCount < -1 && isPersistent)
         if (hasFault && kind === 'kill') {
             reportKill()
         }
         return hasFault
     }
 
-    function wrapSync(operation: (path: string) => void) {
+    function wrapSyncOperation(operation: (path: string) => void) {
         return (path: string) => {
-            if (isFaulty(false)) {
+            if (consumeOperation(false)) {
                 throw new Error(`Injected ${kind} at path "${path}"`)
             }
             operation(path)
         }
     }
 
-    function wrapAsync<Parameters extends unknown[], Result>(
+    function wrapAsyncOperation<Parameters extends unknown[], Result>(
         operation: (...parameters: Parameters) => Promise<Result>,
-        writePartially?: NoInfer<(...parameters: Parameters) => Promise<void>>,
+        writePartialFile?: NoInfer<
+            (...parameters: Parameters) => Promise<void>
+        >,
     ) {
         return async (...parameters: Parameters): Promise<Result> => {
-            if (!isFaulty(writePartially !== undefined)) {
+            if (!consumeOperation(writePartialFile !== undefined)) {
                 return operation(...parameters)
             }
             if (remainingCount === -1 || kind === 'full disk') {
-                await writePartially?.(...parameters)
+                await writePartialFile?.(...parameters)
             }
             if (kind === 'kill') {
                 return new Promise<never>(() => undefined)
@@ -66,21 +70,21 @@ export function createFaultInjector(
     } = {
         fileSystem: {
             ...fileSystem,
-            readBytes: wrapAsync(fileSystem.readBytes),
-            readText: wrapAsync(fileSystem.readText),
-            hashFile: wrapAsync(fileSystem.hashFile),
-            moveFile: wrapAsync(fileSystem.moveFile),
-            moveExternalFile: wrapAsync(fileSystem.moveExternalFile),
-            writeFile: wrapAsync(fileSystem.writeFile, writeFragment),
-            copyFile: wrapAsync(fileSystem.copyFile, (_, path) =>
+            readBytes: wrapAsyncOperation(fileSystem.readBytes),
+            readText: wrapAsyncOperation(fileSystem.readText),
+            hashFile: wrapAsyncOperation(fileSystem.hashFile),
+            moveFile: wrapAsyncOperation(fileSystem.moveFile),
+            moveExternalFile: wrapAsyncOperation(fileSystem.moveExternalFile),
+            writeFile: wrapAsyncOperation(fileSystem.writeFile, writeFragment),
+            copyFile: wrapAsyncOperation(fileSystem.copyFile, (_, path) =>
                 writeFragment(path),
             ),
-            deleteFile: wrapSync(fileSystem.deleteFile),
+            deleteFile: wrapSyncOperation(fileSystem.deleteFile),
         },
         keyValueStorage: {
             ...keyValueStorage,
             // A write is atomic per key.
-            setItem: wrapAsync(keyValueStorage.setItem, () =>
+            setItem: wrapAsyncOperation(keyValueStorage.setItem, () =>
                 Promise.resolve(),
             ),
         },

@@ -1,5 +1,5 @@
+import { partitionItems } from '../../domain/partitionItems'
 import type { PhotoCaption } from '../photoCaption'
-import { partitionItems } from '../partitionItems'
 import {
     createColumn,
     createRow,

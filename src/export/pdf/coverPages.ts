@@ -50,7 +50,7 @@ function createCoverFlow(pageHeight: number, headerHeight: number): CoverFlow {
 function createSection(title: string, width: number, content: Box | null): Box {
     return createColumn(
         [createText(title, width, { fontSize: 12, isBold: true }), content],
-        { gap: 6 },
+        { gap: TITLE_GAP },
     )
 }
 
@@ -102,7 +102,7 @@ function createPlotSection(
     context: ReportContext,
     volume: Volume,
     maxHeight: number,
-): Box | undefined {
+): Box | null {
     const { layout, t } = context
     const sections = PLOT_HEIGHTS.map((height) =>
         createPositionPlot(context, volume.photos, height),
@@ -111,7 +111,11 @@ function createPlotSection(
         .map((plot) =>
             createSection(t('pdf.positions'), layout.contentWidth, plot),
         )
-    return sections.find(({ height }) => height <= maxHeight) ?? sections[0]
+    return (
+        sections.find(({ height }) => height <= maxHeight) ??
+        sections[0] ??
+        null
+    )
 }
 
 /** The cover, followed by further pages if the summary needs them. Only the first volume has the summary. */
@@ -128,7 +132,7 @@ export function paginateCover(
     }
     const signatures = context.options.showSignatureLine
         ? createSignatures(context)
-        : undefined
+        : null
     const plot = createPlotSection(
         context,
         volume,
@@ -137,8 +141,8 @@ export function paginateCover(
     )
     if (plot ?? signatures) {
         flow.appendBox(
-            createColumn([plot ?? null, signatures ?? null], {
-                className: 'filling',
+            createColumn([plot, signatures], {
+                className: 'grow',
                 gap: SECTION_GAP,
             }),
         )
@@ -157,7 +161,7 @@ export function paginateCover(
                       )
                     : null
             return createColumn([header, ...boxes], {
-                className: 'filling',
+                className: 'grow',
                 gap: SECTION_GAP,
             }).html
         },

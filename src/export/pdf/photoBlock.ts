@@ -8,20 +8,20 @@ import type { ImageUris, ReportContext } from './pageLayout'
 
 const COLUMN_GAP = 20
 
-/** The share of a page. A `half` block has its picture beside the text; the others have it above. */
+/** The share of a page. A `half` block has its image beside the text; the others have it above. */
 type BlockSize = 'quarter' | 'half' | 'full'
 
 const BLOCK_SIZES = {
-    quarter: { blocksPerPage: 4, pictureGap: 8, minPictureHeight: 100 },
-    half: { blocksPerPage: 2, pictureGap: COLUMN_GAP, minPictureHeight: 0 },
-    full: { blocksPerPage: 1, pictureGap: 16, minPictureHeight: 200 },
+    quarter: { blocksPerPage: 4, imageGap: 8, minImageHeight: 100 },
+    half: { blocksPerPage: 2, imageGap: COLUMN_GAP, minImageHeight: 0 },
+    full: { blocksPerPage: 1, imageGap: 16, minImageHeight: 200 },
 }
 
 interface BlockStyle {
     readonly size: BlockSize
     readonly fontSize: number
     readonly fieldPadding: number
-    /** The width of a landscape picture, if it exceeds one column. */
+    /** The width of a landscape image, if it exceeds one column. */
     readonly landscapeWidth?: number
 }
 
@@ -50,8 +50,8 @@ export interface PhotoBlock {
     readonly date: string | null
     /** `null` without a thumbnail. */
     readonly imagePath: string | null
-    readonly pictureWidth: number
-    readonly maxPictureHeight: number
+    readonly imageWidth: number
+    readonly maxImageHeight: number
     readonly details: Box
 }
 
@@ -67,7 +67,7 @@ function createBlock(
         size === 'full'
             ? layout.contentWidth
             : (layout.contentWidth - COLUMN_GAP) / 2
-    const pictureWidth =
+    const imageWidth =
         photo.width > photo.height
             ? (landscapeWidth ?? columnWidth)
             : columnWidth
@@ -83,12 +83,12 @@ function createBlock(
         number,
         date,
         imagePath,
-        pictureWidth,
-        maxPictureHeight: pictureWidth / aspectRatio,
+        imageWidth,
+        maxImageHeight: imageWidth / aspectRatio,
         details: createBlockDetails(caption, {
             width:
                 size === 'half'
-                    ? layout.contentWidth - COLUMN_GAP - pictureWidth
+                    ? layout.contentWidth - COLUMN_GAP - imageWidth
                     : columnWidth,
             fontSize,
             fieldPadding,
@@ -104,11 +104,11 @@ export function fitPhotoBlock(
     blockHeights: Readonly<Record<BlockSize, number>>,
 ): PhotoBlock {
     for (const style of BLOCK_STYLES) {
-        const { blocksPerPage, minPictureHeight } = BLOCK_SIZES[style.size]
+        const { blocksPerPage, minImageHeight } = BLOCK_SIZES[style.size]
         if (blocksPerPage <= context.options.blocksPerPage) {
             const block = createBlock(context, exportPhoto, style)
             if (
-                block.details.height + minPictureHeight <=
+                block.details.height + minImageHeight <=
                 blockHeights[style.size]
             ) {
                 return block
@@ -118,16 +118,16 @@ export function fitPhotoBlock(
     return createBlock(context, exportPhoto, SMALLEST_TEXT_STYLE)
 }
 
-/** The picture's frame takes the height that the text leaves, and the image is scaled to fit inside it. */
+/** The frame takes the height that the text leaves, and the image is scaled to fit inside it. */
 export function buildBlockHtml(
     { t }: ReportContext,
-    { size, imagePath, pictureWidth, maxPictureHeight, details }: PhotoBlock,
+    { size, imagePath, imageWidth, maxImageHeight, details }: PhotoBlock,
     imageUris: ImageUris,
 ): string {
     const imageUri = imageUris.get(imagePath ?? '')
-    const frameCss = `width:${pictureWidth}pt;max-height:${maxPictureHeight}pt`
-    const picture = imageUri
-        ? `<div class="picture" style="${frameCss}"><img src="${imageUri}"></div>`
-        : `<div class="picture absent muted" style="${frameCss}"><p>${escapeText(t('pdf.noPicture'))}</p></div>`
-    return `<div class="block ${size}" style="gap:${BLOCK_SIZES[size].pictureGap}pt">${picture}${details.html}</div>`
+    const frameCss = `width:${imageWidth}pt;max-height:${maxImageHeight}pt`
+    const frame = imageUri
+        ? `<div class="frame" style="${frameCss}"><img src="${imageUri}"></div>`
+        : `<div class="frame absent muted" style="${frameCss}"><p>${escapeText(t('pdf.noPicture'))}</p></div>`
+    return `<div class="block ${size}" style="gap:${BLOCK_SIZES[size].imageGap}pt">${frame}${details.html}</div>`
 }

@@ -1,5 +1,5 @@
 import { formatDate } from '../../domain/dateTime'
-import { partitionItems } from '../partitionItems'
+import { partitionItems } from '../../domain/partitionItems'
 import { createRow, createText } from './boxes'
 import type { ReportContext, ReportPage, Volume } from './pageLayout'
 import { buildBlockHtml, fitPhotoBlock, type PhotoBlock } from './photoBlock'
@@ -88,7 +88,7 @@ export function paginatePhotos(
                 )
                 return `${separator}<div class="blocks">${rowBlocks.join('')}</div>`
             })
-            return `<div class="column filling" style="gap:${ROW_GAP}pt">${content.join('')}</div>`
+            return `<div class="column grow" style="gap:${ROW_GAP}pt">${content.join('')}</div>`
         },
     }))
 }

@@ -1,10 +1,11 @@
 import { METERS_PER_LATITUDE_DEGREE } from '../../domain/distance'
 import type { Coordinates } from '../../domain/location'
+import { RADIANS_PER_DEGREE } from '../../domain/number'
 import type { UnitSystem } from '../../domain/stampSettings'
 import { METERS_PER_FOOT } from '../../domain/valueFormats'
 
 const METERS_PER_MILE = 1609.344
-/** Limits the zoom, so that GPS noise at one spot does not fill the plot. */
+/** Limits the zoom, so that GPS noise at one position does not fill the plot. */
 const MIN_METERS_PER_POINT = 0.15
 
 export interface Point {
@@ -55,7 +56,8 @@ export function createProjection(
     const north = Math.max(...latitudes)
     const middleLatitude = (south + north) / 2
     const metersPerDegreeEast =
-        METERS_PER_LATITUDE_DEGREE * Math.cos((middleLatitude * Math.PI) / 180)
+        METERS_PER_LATITUDE_DEGREE *
+        Math.cos(middleLatitude * RADIANS_PER_DEGREE)
     const metersPerPoint = Math.max(
         (longitudeSpan * metersPerDegreeEast) / width,
         ((north - south) * METERS_PER_LATITUDE_DEGREE) / height,

@@ -1,4 +1,4 @@
-import { partitionItems } from '../partitionItems'
+import { partitionItems } from '../../domain/partitionItems'
 import type { Point } from './plotGeometry'
 import { estimateTextWidth } from './textMetrics'
 

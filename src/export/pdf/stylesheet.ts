@@ -38,7 +38,7 @@ p.summary { text-align: start }
 
 .page { min-height: ${layout.height - ROUNDING_ALLOWANCE}pt; padding: ${PAGE_MARGIN}pt ${PAGE_MARGIN}pt 0 }
 .page + .page { page-break-before: always }
-.filling { flex: 1 0 auto }
+.grow { flex: 1 0 auto }
 footer { gap: 24pt; height: ${FOOTER_HEIGHT - ROUNDING_ALLOWANCE - 12}pt; margin-top: 12pt; padding-top: 4pt; font-size: 8pt; line-height: 2 }
 footer p { white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 footer p:last-child { flex: none }
@@ -51,12 +51,12 @@ footer, hr { border: 0; border-top: 0.5pt solid ${colors.outlineVariant} }
 
 .heading { border-radius: 6pt; background: ${headingColor} }
 .blocks { flex: 1 0 0px }
-.picture { position: relative; flex: 1 0 0px; border-radius: 4pt }
-.half .picture { flex: none }
-.picture img { position: absolute; top: 0; right: 0; bottom: 0; left: 0; max-width: 100%; max-height: 100%; margin: auto; border-radius: 4pt }
-.half .picture img { margin: 0 }
-.quarter .picture, .full .picture, .picture.absent { background: ${colors.surfaceContainerLow} }
-.picture.absent { display: flex; align-items: center; justify-content: center; font-size: 9pt }
+.frame { position: relative; flex: 1 0 0px; border-radius: 4pt }
+.half .frame { flex: none }
+.frame img { position: absolute; top: 0; right: 0; bottom: 0; left: 0; max-width: 100%; max-height: 100%; margin: auto; border-radius: 4pt }
+.half .frame img { margin: 0 }
+.quarter .frame, .full .frame, .frame.absent { background: ${colors.surfaceContainerLow} }
+.frame.absent { display: flex; align-items: center; justify-content: center; font-size: 9pt }
 .number { flex: none; border-radius: 4pt; background: ${colors.primary}; color: ${colors.onPrimary} }
 .label { border-radius: 4pt; background: ${colors.surfaceContainerHigh} }
 .label.warning { background: ${WARNING_COLORS.warningContainer}; color: ${WARNING_COLORS.onWarningContainer} }

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { PROPERTY_SEED } from '../../../test/propertyTests'
 import { normalizeLineBreaks, wrapText } from './textMetrics'
 
 const FONT = { fontSize: 10 }
@@ -32,6 +33,7 @@ describe('wrapText', () => {
                     expect(wrapText(text, width, FONT).join('')).toBe(text)
                 },
             ),
+            { seed: PROPERTY_SEED },
         )
     })
 })

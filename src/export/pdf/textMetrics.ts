@@ -77,7 +77,7 @@ function wrapParagraph(paragraph: string, width: number, font: Font): string[] {
     const lines: string[] = []
     let line = ''
     let lineWidth = 0
-    const breakBefore = (nextWidth: number): void => {
+    const breakLineOnOverflow = (nextWidth: number): void => {
         if (line !== '' && lineWidth + nextWidth > width) {
             lines.push(line)
             line = ''
@@ -87,12 +87,12 @@ function wrapParagraph(paragraph: string, width: number, font: Font): string[] {
 
     for (const word of paragraph.match(/[^ ]+ ?| /g) ?? []) {
         const wordWidth = estimateTextWidth(word, font)
-        breakBefore(wordWidth)
+        breakLineOnOverflow(wordWidth)
         for (const segment of wordWidth > width
             ? splitGraphemes(word)
             : [word]) {
             const segmentWidth = estimateTextWidth(segment, font)
-            breakBefore(segmentWidth)
+            breakLineOnOverflow(segmentWidth)
             line += segment
             lineWidth += segmentWidth
         }

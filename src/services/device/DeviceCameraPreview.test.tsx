@@ -53,10 +53,15 @@ beforeEach(() => {
     jest.useFakeTimers()
 })
 
-it('configures a 4:3 camera that follows the physical orientation', async () => {
+it('requests a 4:3 aspect ratio', async () => {
     await renderPreview()
 
     expect(screen.getByTestId('camera')).toHaveProp('ratio', '4:3')
+})
+
+it('follows the physical orientation', async () => {
+    await renderPreview()
+
     expect(screen.getByTestId('camera')).toHaveProp(
         'responsiveOrientationWhenOrientationLocked',
         true,

@@ -7,11 +7,18 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 const { shareFile } = createDeviceFileSharer()
 
-it('shares the encoded URI and declares the MIME type on Android only', async () => {
+it('shares the encoded URI', async () => {
     await shareFile('Photos/Pier #4.jpg', 'image/jpeg')
 
-    expect(shareAsync).toHaveBeenLastCalledWith(
+    expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toBe(
         'file:///mock/document/Photos/Pier%20%234.jpg',
+    )
+})
+
+it('declares the MIME type on Android only', async () => {
+    await shareFile('a.jpg', 'image/jpeg')
+
+    expect(jest.mocked(shareAsync).mock.lastCall?.[1]).toEqual(
         Platform.select({ android: { mimeType: 'image/jpeg' }, ios: {} }),
     )
 })

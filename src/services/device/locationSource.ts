@@ -48,7 +48,7 @@ function convertLocation({
     }
 }
 
-function watchFixes(onFix: FixListener, logger: Logger): Unsubscribe {
+function watchNativeFixes(onFix: FixListener, logger: Logger): Unsubscribe {
     const options = {
         accuracy: Accuracy.Highest,
         distanceInterval: 0,
@@ -68,13 +68,13 @@ function watchFixes(onFix: FixListener, logger: Logger): Unsubscribe {
 }
 
 /** iOS can pause a stationary watch and ends one when location services are off. Neither resumes. */
-function watchFixesWithRestart(
+function watchNativeFixesWithRestart(
     onFix: FixListener,
     logger: Logger,
 ): Unsubscribe {
     let isFirstAfterRestart = false
     let idleTimer = setTimeout(restartWatch, IDLE_TIMEOUT_MS)
-    let stopWatch = watchFixes(handleFix, logger)
+    let stopWatch = watchNativeFixes(handleFix, logger)
 
     function resetIdleTimer(): void {
         clearTimeout(idleTimer)
@@ -92,7 +92,7 @@ function watchFixesWithRestart(
     function restartWatch(): void {
         stopWatch()
         isFirstAfterRestart = true
-        stopWatch = watchFixes(handleFix, logger)
+        stopWatch = watchNativeFixes(handleFix, logger)
         resetIdleTimer()
     }
 
@@ -116,8 +116,8 @@ export function createDeviceLocationSource(logger: Logger): LocationSource {
     return {
         watchLocation: (onFix) =>
             Platform.OS === 'ios'
-                ? watchFixesWithRestart(onFix, logger)
-                : watchFixes(onFix, logger),
+                ? watchNativeFixesWithRestart(onFix, logger)
+                : watchNativeFixes(onFix, logger),
         getAvailability,
     }
 }

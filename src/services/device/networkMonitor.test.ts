@@ -7,7 +7,7 @@ jest.mock('expo-network', () => ({
     getNetworkStateAsync: jest.fn(),
 }))
 
-function watchWhileOffline() {
+function startOfflineWatch() {
     jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: false })
     const states: boolean[] = []
     const unsubscribe = createDeviceNetworkMonitor({
@@ -23,7 +23,7 @@ function emitConnectedEvent() {
 }
 
 it('reports the current state and then each change', async () => {
-    const { states } = watchWhileOffline()
+    const { states } = startOfflineWatch()
 
     await flushPromises()
     emitConnectedEvent()
@@ -32,7 +32,7 @@ it('reports the current state and then each change', async () => {
 })
 
 it('ignores a query result that arrives after an event', async () => {
-    const { states } = watchWhileOffline()
+    const { states } = startOfflineWatch()
 
     emitConnectedEvent()
     await flushPromises()
@@ -41,7 +41,7 @@ it('ignores a query result that arrives after an event', async () => {
 })
 
 it('ignores a query result that arrives after unsubscribe', async () => {
-    const { states, unsubscribe } = watchWhileOffline()
+    const { states, unsubscribe } = startOfflineWatch()
 
     unsubscribe()
     await flushPromises()

@@ -7,14 +7,24 @@ const REQUEST = { html: '<p>Report</p>', width: 595, height: 842 }
 
 const { printToFile } = createDevicePdfPrinter()
 
-it('prints at the requested page size regardless of the system font size', async () => {
+beforeEach(() => {
     jest.mocked(printToFileAsync).mockResolvedValue({
         uri: 'file:///cache/1.pdf',
         numberOfPages: 1,
     })
+})
 
+it('resolves with the URI of the PDF', async () => {
     expect(await printToFile(REQUEST)).toBe('file:///cache/1.pdf')
-    expect(printToFileAsync).toHaveBeenCalledWith({ ...REQUEST, textZoom: 100 })
+})
+
+it('prints at the requested page size regardless of the system font size', async () => {
+    await printToFile(REQUEST)
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+        ...REQUEST,
+        textZoom: 100,
+    })
 })
 
 it('times out when the native call never settles', async () => {

@@ -8,28 +8,30 @@ import type { PermissionName, PermissionStatus } from '../../domain/permissions'
 import type { PermissionManager } from '../permissionManager'
 
 interface NativePermission {
-    readonly get: () => Promise<PermissionResponse>
-    readonly request: () => Promise<PermissionResponse>
+    readonly getPermission: () => Promise<PermissionResponse>
+    readonly requestPermission: () => Promise<PermissionResponse>
 }
 
 const IS_WRITE_ONLY = true
 
 const NATIVE_PERMISSIONS: Record<PermissionName, NativePermission> = {
     camera: {
-        get: () => Camera.getCameraPermissionsAsync(),
-        request: () => Camera.requestCameraPermissionsAsync(),
+        getPermission: () => Camera.getCameraPermissionsAsync(),
+        requestPermission: () => Camera.requestCameraPermissionsAsync(),
     },
     location: {
-        get: () => Location.getForegroundPermissionsAsync(),
-        request: () => Location.requestForegroundPermissionsAsync(),
+        getPermission: () => Location.getForegroundPermissionsAsync(),
+        requestPermission: () => Location.requestForegroundPermissionsAsync(),
     },
     notifications: {
-        get: () => Notifications.getPermissionsAsync(),
-        request: () => Notifications.requestPermissionsAsync(),
+        getPermission: () => Notifications.getPermissionsAsync(),
+        requestPermission: () => Notifications.requestPermissionsAsync(),
     },
     mediaLibrary: {
-        get: () => MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, []),
-        request: () => MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, []),
+        getPermission: () =>
+            MediaLibrary.getPermissionsAsync(IS_WRITE_ONLY, []),
+        requestPermission: () =>
+            MediaLibrary.requestPermissionsAsync(IS_WRITE_ONLY, []),
     },
 }
 
@@ -51,9 +53,9 @@ function convertResponse({
 export function createDevicePermissionManager(): PermissionManager {
     return {
         getStatus: async (name) =>
-            convertResponse(await NATIVE_PERMISSIONS[name].get()),
+            convertResponse(await NATIVE_PERMISSIONS[name].getPermission()),
         requestPermission: async (name) =>
-            convertResponse(await NATIVE_PERMISSIONS[name].request()),
+            convertResponse(await NATIVE_PERMISSIONS[name].requestPermission()),
         openAppSettings: () => Linking.openSettings(),
         openLocationSettings: () =>
             Platform.OS === 'android'

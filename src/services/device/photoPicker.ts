@@ -55,7 +55,7 @@ async function pickFile(): Promise<PickedFile | null> {
     }
     directory.create()
     await file.copy(directory)
-    const [{ uri, name } = file] = directory.list()
+    const { uri, name } = directory.list()[0] ?? file
     return { uri, name }
 }
 

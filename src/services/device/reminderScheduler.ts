@@ -90,14 +90,18 @@ function watchTaps(onTap: (photoId: string) => void): Unsubscribe {
 
 async function openSystemSoundSettings(channelName: string): Promise<void> {
     const channelId = await createAndroidChannel('system', channelName)
-    await Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+    const extras = [
         {
             key: 'android.provider.extra.APP_PACKAGE',
             value: Constants.expoConfig?.android?.package ?? '',
         },
         { key: 'android.provider.extra.CHANNEL_ID', value: channelId },
-        // Android 7 has no channel settings.
-    ]).catch(() => Linking.openSettings())
+    ]
+    // Android 7 has no channel settings.
+    await Linking.sendIntent(
+        'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+        extras,
+    ).catch(() => Linking.openSettings())
 }
 
 export function createDeviceReminderScheduler(): ReminderScheduler {

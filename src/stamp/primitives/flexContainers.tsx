@@ -38,7 +38,7 @@ interface RowProps {
     readonly children: ReactNode
 }
 
-/** Places its children side by side, without wrapping. */
+/** Lays out its children horizontally, without wrapping. */
 export function Row({
     gap = 2.4,
     verticalAlignment = 'center',
@@ -55,7 +55,7 @@ export function Row({
     )
 }
 
-/** Places values side by side and wraps between them before it wraps within one. */
+/** Lays out values horizontally and wraps between them before it wraps within one. */
 export function WrappingRow({
     gap = 2.2,
     children,

@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal'
-import { listPhotoPaths, type PhotoEntry } from '../../domain/backup'
+import type { PhotoEntry } from '../../domain/backup'
 import { mergeByKey } from '../../domain/merge'
 import type { Photo } from '../../domain/photo'
+import { listPhotoPaths } from '../../domain/photoFileSet'
 import type { FileSystem } from '../../services/fileSystem'
+import { yieldToEventLoop } from '../timers'
 import type { BackupCatalog } from './backupCatalog'
 import { backUpFiles, findBackupFile, type BatchTarget } from './backupFiles'
 import type { ExternalTree } from './externalTree'
@@ -39,7 +41,7 @@ export async function findChangedPhotos(
             changedPhotos.push(photo)
         }
         if ((index + 1) % PHOTOS_PER_TASK === 0) {
-            await new Promise((resolve) => setTimeout(resolve))
+            await yieldToEventLoop()
             signal.throwIfAborted()
         }
     }
@@ -47,7 +49,7 @@ export async function findChangedPhotos(
 }
 
 /**
- * Copies the files of `photo` that the backup lacks. A file that has vanished from the device, or has
+ * Copies the files of `photo` that the backup lacks. A file that is missing on the device, or has
  * changed there without an edit, does not supersede its earlier copy. Call it from a `photoQueue` task.
  */
 export async function backUpPhoto(

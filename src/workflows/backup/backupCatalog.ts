@@ -6,6 +6,7 @@ import {
     type DataSnapshot,
     type PhotoEntry,
 } from '../../domain/backup'
+import { compareText } from '../../domain/comparators'
 import { TEMPORARY_DIRECTORY } from '../../domain/storagePaths'
 import type { ExternalDirectory } from '../../services/directoryPicker'
 import type { FileSystem } from '../../services/fileSystem'
@@ -34,7 +35,7 @@ export interface BackupCatalog {
 function listBatchNames(root: ExternalTree): string[] {
     return [...root.getSubtrees().keys()]
         .filter((name) => BATCH_NAME_PATTERN.test(name))
-        .sort((first, second) => (first < second ? -1 : 1))
+        .sort(compareText)
 }
 
 /** Accepts the backup directory itself, under any name, or its parent. */
@@ -49,12 +50,12 @@ export function findBackupRoot(
 
 /** The directory of the batch is created with its first file. */
 export function getNextBatch(root: ExternalTree): BatchTarget {
-    const lastNumber = Number(
+    const lastBatchNumber = Number(
         listBatchNames(root).at(-1)?.slice(BATCH_PREFIX.length) ?? 0,
     )
     return {
         root,
-        batchName: BATCH_PREFIX + String(lastNumber + 1).padStart(6, '0'),
+        batchName: BATCH_PREFIX + String(lastBatchNumber + 1).padStart(6, '0'),
     }
 }
 

@@ -1,25 +1,15 @@
+import type { DataSnapshot } from '../../domain/backup'
+import { mergeByKey } from '../../domain/merge'
 import {
+    hasSafeReportPaths,
     isChildPath,
     isPathSegment,
-    type DataSnapshot,
-} from '../../domain/backup'
-import { mergeByKey } from '../../domain/merge'
-import type { Report } from '../../domain/report'
-import { LOGOS_DIRECTORY, REPORTS_DIRECTORY } from '../../domain/storagePaths'
+} from '../../domain/pathSafety'
+import { renumberNotes } from '../../domain/savedNotes'
+import { LOGOS_DIRECTORY } from '../../domain/storagePaths'
 import type { Dependencies } from '../dependencies'
 import { findBackupFile, stageVerifiedFile } from './backupFiles'
 import type { ExternalTree } from './externalTree'
-
-function hasSafeReportPaths({ id, pdfPaths }: Report): boolean {
-    return (
-        isPathSegment(id) &&
-        pdfPaths.every(
-            (path) =>
-                path.startsWith(`${REPORTS_DIRECTORY}/${id}/`) &&
-                path.split('/').every(isPathSegment),
-        )
-    )
-}
 
 async function restoreStores(
     { noteStore, projectStore, reportDraftStore }: Dependencies,
@@ -46,7 +36,7 @@ async function restoreStores(
         ({ id }) => id,
     )
     await noteStore.updateState({
-        notes: notes.map((note, order) => ({ ...note, order })),
+        notes: renumberNotes(notes),
     })
 }
 

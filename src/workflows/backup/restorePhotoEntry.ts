@@ -1,11 +1,8 @@
-import {
-    dropLostFiles,
-    hasSafePaths,
-    listPhotoPaths,
-    type PhotoEntry,
-} from '../../domain/backup'
+import type { PhotoEntry } from '../../domain/backup'
 import { getCurrentSha256 } from '../../domain/integrity'
+import { hasSafePhotoPaths } from '../../domain/pathSafety'
 import { needsRender, type Photo } from '../../domain/photo'
+import { omitMissingFiles, listPhotoPaths } from '../../domain/photoFileSet'
 import { getDaysRemaining } from '../../domain/recycleBin'
 import { getStampedPath, getThumbnailPath } from '../../domain/storagePaths'
 import type { FileSystem } from '../../services/fileSystem'
@@ -76,7 +73,7 @@ async function installFiles(
     }
 }
 
-/** The device's record wins. Its missing files are restored if the backup holds the same version. */
+/** The device's record takes precedence. Its missing files are restored if the backup holds the same version. */
 async function repairPhoto(
     dependencies: Dependencies,
     root: ExternalTree,
@@ -116,7 +113,7 @@ async function addPhoto(
     entry: PhotoEntry,
 ): Promise<EntryResult> {
     const { fileSystem, photoStore } = dependencies
-    const renamed = {
+    const renamedPhoto = {
         ...entry.photo,
         fileName: findUniqueFileName(dependencies, entry.photo),
         deletedAt: getRestoredDeletionTime(entry.photo),
@@ -125,10 +122,10 @@ async function addPhoto(
         fileSystem,
         root,
         entry,
-        renamed,
+        renamedPhoto,
     )
-    const photo = dropLostFiles(
-        renamed,
+    const photo = omitMissingFiles(
+        renamedPhoto,
         (path) => Boolean(stagedPaths.get(path)) || fileSystem.hasFile(path),
     )
     if (photo) {
@@ -149,7 +146,7 @@ export async function restorePhotoEntry(
     root: ExternalTree,
     entry: PhotoEntry,
 ): Promise<EntryResult> {
-    if (!hasSafePaths(entry.photo)) {
+    if (!hasSafePhotoPaths(entry.photo)) {
         return { isRestored: false, isIntact: false }
     }
     const existingPhoto = dependencies.photoStore.getPhoto(entry.photo.id)

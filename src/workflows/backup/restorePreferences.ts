@@ -1,5 +1,5 @@
-import { isChildPath } from '../../domain/backup'
 import { replaceDefaults } from '../../domain/merge'
+import { isChildPath } from '../../domain/pathSafety'
 import { LOGOS_DIRECTORY } from '../../domain/storagePaths'
 import type { PersistedStore } from '../../stores/persistedStore'
 import type { Dependencies } from '../dependencies'

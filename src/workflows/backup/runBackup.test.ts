@@ -62,7 +62,7 @@ it('leaves the files of the previous backup unchanged', async () => {
     )
 })
 
-it('makes the edited version the one that is restored', async () => {
+it('supersedes the earlier version of an edited photo', async () => {
     const library = await createLibrary(0)
     const { id } = await captureAndRender(library)
     const { tree } = await backUpLibrary(library)
@@ -74,7 +74,7 @@ it('makes the edited version the one that is restored', async () => {
     expect((await readStampedImage(device, id)).content).toContain('Edited')
 })
 
-it('resumes after Cancel without copying a photo twice', async () => {
+it('resumes after an abort without copying a photo twice', async () => {
     const library = await createLibrary(3)
     const tree = createDirectoryTree()
     const controller = new AbortController()
@@ -85,11 +85,11 @@ it('resumes after Cancel without copying a photo twice', async () => {
         signal: controller.signal,
         onProgress,
     }).catch(() => undefined)
-    const cancelledCount = countFiles(tree, /Photos/)
+    const countAfterAbort = countFiles(tree, /Photos/)
 
     await backUpLibrary(library, tree)
 
-    expect([cancelledCount, countFiles(tree, /Photos/)]).toEqual([1, 3])
+    expect([countAfterAbort, countFiles(tree, /Photos/)]).toEqual([1, 3])
 })
 
 it('completes after a failed copy', async () => {

@@ -1,11 +1,9 @@
-import {
-    getPhotoDisplayPath,
-    listPhotoPaths,
-    type PhotoEntry,
-    type TransferResult,
-} from '../../domain/backup'
+import type { PhotoEntry, TransferResult } from '../../domain/backup'
+import { partitionItems } from '../../domain/partitionItems'
+import { listPhotoPaths } from '../../domain/photoFileSet'
 import { getAllPhotos } from '../../domain/photoLibrary'
 import type { TaskControls } from '../../domain/progress'
+import { getPhotoDisplayPath } from '../../domain/storagePaths'
 import type { ExternalDirectory } from '../../services/directoryPicker'
 import type { Dependencies } from '../dependencies'
 import {
@@ -42,16 +40,13 @@ export async function runBackup(
     const changedPhotos = await findChangedPhotos(root, catalog, photos, signal)
     const entries: PhotoEntry[] = []
 
-    for (
-        let start = 0;
-        start < changedPhotos.length;
-        start += PHOTOS_PER_BATCH
-    ) {
+    const partitions = partitionItems(changedPhotos, {
+        maxCount: PHOTOS_PER_BATCH,
+    })
+    for (const partition of partitions) {
+        const startIndex = entries.length
         const batch = getNextBatch(root)
-        for (const photo of changedPhotos.slice(
-            start,
-            start + PHOTOS_PER_BATCH,
-        )) {
+        for (const photo of partition) {
             const entry = await photoQueue.add(() =>
                 backUpPhoto(
                     fileSystem,
@@ -70,7 +65,7 @@ export async function runBackup(
             }
         }
         await commitBatch(fileSystem, batch, {
-            photoEntries: entries.slice(start),
+            photoEntries: entries.slice(startIndex),
             snapshot: null,
         })
         signal.throwIfAborted()

@@ -1,6 +1,5 @@
 import {
     backUpLibrary,
-    corruptFiles,
     createLibrary,
     restoreLibrary,
     restoreOnNewDevice,
@@ -22,6 +21,7 @@ import { deletePhotos } from '../library/deletePhotos'
 import { saveMarkup } from '../library/saveMarkup'
 import { addSavedNote } from '../savedNotes'
 import { runStartupMaintenance } from '../startup'
+import { yieldToEventLoop } from '../timers'
 
 async function createLibraryWithEveryDataType() {
     const library = await createLibrary(0)
@@ -149,7 +149,7 @@ it('resolves with null for a directory without a backup', async () => {
     expect((await restoreOnNewDevice(createDirectoryTree())).result).toBeNull()
 })
 
-it('does not bring back a note that was cleared after the first restore', async () => {
+it('does not reapply a note that was cleared after the first restore', async () => {
     const library = await createLibrary(1)
     await library.dependencies.settingsStore.updateState({
         permanentNote: 'Site A',
@@ -184,7 +184,7 @@ it('adds no duplicate while records are being recovered from sidecars', async ()
     jest.spyOn(services.fileSystem, 'readText').mockImplementation(
         async (path) => {
             if (path.startsWith('.internal/records/')) {
-                await new Promise((resolve) => setTimeout(resolve))
+                await yieldToEventLoop()
             }
             return readText(path)
         },

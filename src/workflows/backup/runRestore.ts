@@ -1,6 +1,10 @@
-import { getPhotoDisplayPath, type TransferResult } from '../../domain/backup'
+import { type TransferResult } from '../../domain/backup'
+import { compareCaptureTimes } from '../../domain/comparators'
 import type { TaskControls } from '../../domain/progress'
-import { PHOTOS_DIRECTORY } from '../../domain/storagePaths'
+import {
+    getPhotoDisplayPath,
+    PHOTOS_DIRECTORY,
+} from '../../domain/storagePaths'
 import type { ExternalDirectory } from '../../services/directoryPicker'
 import { advanceSequenceCounters } from '../capture/sequenceNumbers'
 import type { Dependencies } from '../dependencies'
@@ -16,11 +20,11 @@ import { restorePhotoEntry } from './restorePhotoEntry'
 import { restorePreferences } from './restorePreferences'
 
 /** The photos in unreadable batches that no readable manifest describes, or the manifest of such a batch without photos. */
-function listUndescribedNames({
+function listUncatalogedNames({
     photoEntries,
     unreadableBatches,
 }: BackupCatalog): string[] {
-    const describedNames = new Set(
+    const catalogedNames = new Set(
         [...photoEntries.values()].map(({ photo }) =>
             getPhotoDisplayPath(photo),
         ),
@@ -39,7 +43,7 @@ function listUndescribedNames({
                     (name) => `${directoryName}/${name}`,
                 ),
             )
-            .filter((name) => !describedNames.has(name))
+            .filter((name) => !catalogedNames.has(name))
     })
 }
 
@@ -57,7 +61,7 @@ export async function runRestore(
     await photoStore.waitForAllShards()
     const catalog = await readCatalog(fileSystem, root, signal)
 
-    const failedNames = listUndescribedNames(catalog)
+    const failedNames = listUncatalogedNames(catalog)
     for (const snapshot of catalog.snapshots) {
         failedNames.push(...(await restoreData(dependencies, root, snapshot)))
     }
@@ -65,7 +69,7 @@ export async function runRestore(
 
     // Oldest first, so that the newest shard holds the newest photos.
     const entries = [...catalog.photoEntries.values()].sort((first, second) =>
-        first.photo.capturedAt < second.photo.capturedAt ? -1 : 1,
+        compareCaptureTimes(first.photo, second.photo),
     )
     await advanceSequenceCounters(
         dependencies,

@@ -2,11 +2,8 @@ import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
 import type { Photo } from '../../domain/photo'
 import type { ImageFile } from '../../services/imageResizer'
 import type { Dependencies } from '../dependencies'
-import {
-    fetchEnrichment,
-    getEnrichmentRequest,
-    type Enrichment,
-} from '../providers/fetchEnrichment'
+import { getEnrichmentRequest } from '../providers/enrichmentRequest'
+import { fetchEnrichment, type Enrichment } from '../providers/fetchEnrichment'
 import { storeEnrichment } from '../providers/storeEnrichment'
 import { scheduleAutoReminder } from '../reminders/scheduleAutoReminder'
 import { renderPhoto } from '../render/renderPhoto'
@@ -77,10 +74,10 @@ function createCapture(
 
     async function completeCapture(dynamicNote: string | null): Promise<void> {
         if (dynamicNote !== null && dynamicNote !== photo.dynamicNote) {
-            await photoStore.updatePhotos([photo.id], (latest) =>
+            await photoStore.updatePhotos([photo.id], (latestPhoto) =>
                 activeCaptures.has(photo.id)
-                    ? { ...latest, dynamicNote }
-                    : latest,
+                    ? { ...latestPhoto, dynamicNote }
+                    : latestPhoto,
             )
         }
         resolveNoteEntry()

@@ -37,12 +37,12 @@ describe('sequence numbers', () => {
     })
 
     it('are not reused after a purge and a restart', async () => {
-        const before = await startPipeline({ settings: SEQUENCE_SETTINGS })
-        const { id } = await captureAndRender(before)
-        await deletePhotos(before.dependencies, [id])
-        await purgePhotos(before.dependencies, [id])
+        const firstRun = await startPipeline({ settings: SEQUENCE_SETTINGS })
+        const { id } = await captureAndRender(firstRun)
+        await deletePhotos(firstRun.dependencies, [id])
+        await purgePhotos(firstRun.dependencies, [id])
 
-        const photo = await captureAndRender(await restartPipeline(before))
+        const photo = await captureAndRender(await restartPipeline(firstRun))
 
         expect(photo.fileName).toBe('Bridge_2')
     })

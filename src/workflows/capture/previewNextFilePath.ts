@@ -1,4 +1,5 @@
 import type { Settings } from '../../domain/settings'
+import { getPhotoDisplayPath } from '../../domain/storagePaths'
 import type { Dependencies } from '../dependencies'
 import { getCaptureSnapshot } from './getCaptureSnapshot'
 import { getNextPhotoName } from './getNextPhotoName'
@@ -8,10 +9,8 @@ export function previewNextFilePath(
     dependencies: Dependencies,
     settings: Settings,
 ): string {
-    const { directoryName, fileName } = getNextPhotoName(
-        dependencies,
-        settings,
-        getCaptureSnapshot(dependencies, new Date(), settings),
+    const snapshot = getCaptureSnapshot(dependencies, new Date(), settings)
+    return getPhotoDisplayPath(
+        getNextPhotoName(dependencies, settings, snapshot),
     )
-    return `${directoryName}/${fileName}.jpg`
 }

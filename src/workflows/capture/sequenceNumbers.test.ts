@@ -18,9 +18,9 @@ function advanceCounter(
 }
 
 it('rewrites only the counters that changed since the last start', async () => {
-    const before = await startPipeline()
-    await advanceCounter(before.dependencies, 'Bridge', 7)
-    const { dependencies, services } = await restartPipeline(before)
+    const firstRun = await startPipeline()
+    await advanceCounter(firstRun.dependencies, 'Bridge', 7)
+    const { dependencies, services } = await restartPipeline(firstRun)
     const setItem = jest.spyOn(services.keyValueStorage, 'setItem')
 
     await advanceCounter(dependencies, 'Tunnel', 1)

@@ -4,6 +4,7 @@ import { basename } from 'node:path/posix'
 import { buildPhoto } from '../../../test/builders'
 import { createTestDependencies } from '../../../test/createTestDependencies'
 import { createExportControls } from '../../../test/exportFixtures'
+import { yieldToEventLoop } from '../timers'
 import { exportPhotos, type ExportFormat } from './exportPhotos'
 import { InsufficientStorageError } from './writeArchives'
 
@@ -176,7 +177,7 @@ describe('a ZIP export', () => {
 
         await expect(runExport('zip')).rejects.toThrow('Canceled')
         // The task deletes its output after the rejection.
-        await new Promise((resolve) => setTimeout(resolve))
+        await yieldToEventLoop()
 
         expect(fileSystem.listAllPaths().join()).not.toContain('.zip')
     })

@@ -8,6 +8,7 @@ import {
     isStampedFileIntact,
     storeThumbnail,
 } from '../storage/photoFiles'
+import { yieldToEventLoop } from '../timers'
 
 /** File size queries are synchronous, so a large selection yields to the event loop after each batch. */
 const INSPECTION_BATCH_SIZE = 250
@@ -68,7 +69,7 @@ export async function listExportPhotos(
             exportPhotos.push({ photo, number, date: group.date, ...files })
             signal.throwIfAborted()
             if (number % INSPECTION_BATCH_SIZE === 0) {
-                await new Promise((resolve) => setTimeout(resolve))
+                await yieldToEventLoop()
             }
         }
     }

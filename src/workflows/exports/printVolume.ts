@@ -1,4 +1,4 @@
-import { partitionItems } from '../../export/partitionItems'
+import { partitionItems } from '../../domain/partitionItems'
 import type {
     ImageUris,
     ReportContext,

@@ -3,6 +3,7 @@ import type { Photo } from '../../domain/photo'
 import { TEMPORARY_DIRECTORY } from '../../domain/storagePaths'
 import type { ExportPhoto } from '../../export/exportPhoto'
 import type { Dependencies } from '../dependencies'
+import { waitForDelay } from '../timers'
 import { listExportPhotos } from './listExportPhotos'
 
 /** Has one subdirectory per export, because another app may still be reading an earlier one. */
@@ -22,9 +23,7 @@ async function waitForActiveCaptures(
     const activePhotos = photos.filter(isActive)
     const deadlineMs = Date.now() + CAPTURE_WAIT_TIMEOUT_MS
     while (activePhotos.some(isActive) && Date.now() < deadlineMs) {
-        await new Promise((resolve) =>
-            setTimeout(resolve, CAPTURE_POLL_INTERVAL_MS),
-        )
+        await waitForDelay(CAPTURE_POLL_INTERVAL_MS)
         signal.throwIfAborted()
     }
 }

@@ -1,9 +1,9 @@
 import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
+import { partitionItems } from '../../domain/partitionItems'
 import type { Photo } from '../../domain/photo'
 import type { TaskControls } from '../../domain/progress'
 import { formatExportFileName } from '../../export/exportFileName'
 import type { ExportPhoto } from '../../export/exportPhoto'
-import { partitionItems } from '../../export/partitionItems'
 import { createZipWriter, type ZipWriter } from '../../export/zipWriter'
 import type { FileSystem } from '../../services/fileSystem'
 import type { Dependencies } from '../dependencies'
@@ -29,7 +29,7 @@ export interface ExportJob {
 export interface ExportResult {
     /** One path per part. */
     readonly paths: readonly string[]
-    /** Listed in the export, but without a picture. */
+    /** Listed in the export, but without an image. */
     readonly missingPhotos: readonly Photo[]
     /** Included, although the file no longer has its recorded hash. */
     readonly changedPhotos: readonly Photo[]
@@ -45,7 +45,7 @@ export interface ArchivePart {
 
 export interface ArchiveFormat {
     readonly extension: string
-    /** The size of the picture that the archive holds for `photo`; 0 if there is none. */
+    /** The size of the image that the archive holds for `photo`; 0 if there is none. */
     readonly getImageByteCount: (photo: ExportPhoto) => number
     /** Resolves with the part's `changedPhotos`. */
     readonly writeEntries: (

@@ -72,14 +72,21 @@ describe('verifyPhotoHash', () => {
         expect((await verifyBytes(stampedBytes)).match).toBeNull()
     })
 
-    it('hashes an empty file and keeps no copy of it', async () => {
-        const { fileSystem, verifyBytes } = await setUpLibrary()
+    it('hashes an empty file', async () => {
+        const { verifyBytes } = await setUpLibrary()
 
         const { sha256 } = await verifyBytes(new Uint8Array())
 
         expect(sha256).toBe(
             'e3b0c44298fc1c149afbf4c8996fb92427ae41e4649b934ca495991b7852b855',
         )
+    })
+
+    it('keeps no copy of the file', async () => {
+        const { fileSystem, stampedBytes, verifyBytes } = await setUpLibrary()
+
+        await verifyBytes(stampedBytes)
+
         expect(fileSystem.listFileNames('.internal/temporary')).toEqual([])
     })
 })

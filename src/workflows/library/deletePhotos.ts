@@ -1,5 +1,5 @@
 import type { Dependencies } from '../dependencies'
-import { cancelPhotoReminders } from '../reminders/cancelPhotoReminders'
+import { cancelPhotoReminders } from '../reminders/cancelReminders'
 import { INTERACTIVE_TASK } from '../storage/queuePriority'
 
 /** Moves photos to the recycle bin and cancels their reminders. The files stay, which reserves their names. */

@@ -1,6 +1,6 @@
 import { MAX_NOTE_GRAPHEMES } from '../../domain/limits'
 import { recordEdit } from '../../domain/photo'
-import { countGraphemes } from '../../domain/text'
+import { assertGraphemeCount } from '../../domain/text'
 import type { Dependencies } from '../dependencies'
 import { restampPhoto } from './restampPhoto'
 
@@ -10,12 +10,7 @@ export async function editPhotoNote(
     photoId: string,
     dynamicNote: string,
 ): Promise<void> {
-    const graphemeCount = countGraphemes(dynamicNote)
-    if (graphemeCount > MAX_NOTE_GRAPHEMES) {
-        throw new RangeError(
-            `dynamicNote must have at most ${MAX_NOTE_GRAPHEMES} graphemes, received ${graphemeCount}`,
-        )
-    }
+    assertGraphemeCount('dynamicNote', dynamicNote, [0, MAX_NOTE_GRAPHEMES])
 
     await dependencies.photoStore.updatePhotos([photoId], (photo) =>
         photo.dynamicNote === dynamicNote

@@ -31,15 +31,15 @@ async function relocatePhoto(
         }),
         sequenceNumber: undefined,
     }
-    const moved = { ...photo, ...changes }
+    const movedPhoto = { ...photo, ...changes }
     const sourcePath = getStampedPath(photo)
 
-    await runFileTransaction(dependencies, moved, async () => {
+    await runFileTransaction(dependencies, movedPhoto, async () => {
         if (hasStampedFile(photo) && fileSystem.hasFile(sourcePath)) {
-            await fileSystem.moveFile(sourcePath, getStampedPath(moved))
+            await fileSystem.moveFile(sourcePath, getStampedPath(movedPhoto))
         }
-        await photoStore.updatePhotos([photoId], (latest) => ({
-            ...latest,
+        await photoStore.updatePhotos([photoId], (latestPhoto) => ({
+            ...latestPhoto,
             ...changes,
         }))
     })

@@ -41,6 +41,18 @@ describe('editPhotoNote', () => {
         )
     })
 
+    it('re-stamps after the document directory has moved', async () => {
+        const { pipeline, dependencies, id } = await startWithPhoto()
+        pipeline.services.fileSystem.disk.documentDirectoryUri =
+            'file:///moved/'
+
+        await editPhotoNote(dependencies, id, 'Pump 4')
+
+        expect((await readStampedImage(pipeline, id)).content).toBe(
+            'picture 1 | stamp: Pump 4',
+        )
+    })
+
     it('changes only the record when the original is not kept', async () => {
         const { pipeline, dependencies, photo, id } = await startWithPhoto()
         await removeOriginals(dependencies, [id])
@@ -68,7 +80,7 @@ describe('editPhotoNote', () => {
         await expect(
             editPhotoNote(dependencies, id, 'वि'.repeat(201)),
         ).rejects.toThrow(
-            'dynamicNote must have at most 200 graphemes, received 201',
+            'dynamicNote must have 0 to 200 graphemes, received 201',
         )
     })
 })

@@ -51,13 +51,17 @@ export async function purgePhotos(
     photoIds: readonly string[],
     controls?: TaskControls,
 ): Promise<void> {
-    for (let start = 0; start < photoIds.length; start += PURGE_BATCH_SIZE) {
+    for (
+        let startIndex = 0;
+        startIndex < photoIds.length;
+        startIndex += PURGE_BATCH_SIZE
+    ) {
         controls?.signal.throwIfAborted()
         controls?.onProgress({
-            completedCount: start,
+            completedCount: startIndex,
             totalCount: photoIds.length,
         })
-        const batch = photoIds.slice(start, start + PURGE_BATCH_SIZE)
+        const batch = photoIds.slice(startIndex, startIndex + PURGE_BATCH_SIZE)
         await dependencies.photoQueue.add(
             () => purgeBatch(dependencies, batch),
             INTERACTIVE_TASK,

@@ -21,7 +21,7 @@ describe('restorePhotos', () => {
         expect(listPhotos(pipeline)).toEqual([photo])
     })
 
-    it('does not revive the reminder that the deletion cancelled', async () => {
+    it('does not reschedule the reminder that the deletion cancelled', async () => {
         const pipeline = await startPipeline({
             settings: { autoReminderOn: true },
         })

@@ -23,9 +23,9 @@ export async function saveMarkup(
         if (!photo || !canRestamp(photo)) {
             throw new Error(`photoId "${photoId}" has no original to mark up`)
         }
-        // The record goes first, so that no change of the image is ever missing from the history.
-        await photoStore.updatePhotos([photoId], (latest) =>
-            recordEdit({ ...latest, hasMarkup }, 'markup', new Date()),
+        // The record is written first, so that no change of the image is ever missing from the history.
+        await photoStore.updatePhotos([photoId], (latestPhoto) =>
+            recordEdit({ ...latestPhoto, hasMarkup }, 'markup', new Date()),
         )
         if (hasMarkup) {
             await writeJsonFile(fileSystem, getMarkupPath(photoId), markup)

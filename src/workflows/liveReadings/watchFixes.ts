@@ -38,8 +38,9 @@ export function watchFixes(dependencies: Dependencies): Unsubscribe {
 
     async function updateAvailability(): Promise<void> {
         const locationAvailability = await locationSource.getAvailability()
-        const previous = liveReadingsStore.getState().locationAvailability
-        if (isStopped || locationAvailability === previous) {
+        const previousAvailability =
+            liveReadingsStore.getState().locationAvailability
+        if (isStopped || locationAvailability === previousAvailability) {
             return
         }
         liveReadingsStore.setState({ locationAvailability })

@@ -2,12 +2,12 @@ import {
     createTestDependencies,
     type TestOptions,
 } from '../../../test/createTestDependencies'
+import { FAKE_ADDRESS } from '../../../test/pipelineActions'
+import { METERS_PER_LATITUDE_DEGREE } from '../../domain/distance'
 import { watchFixes } from './watchFixes'
 import { watchProviderData } from './watchProviderData'
 
 const START_LATITUDE = 51.5007
-const METERS_PER_DEGREE = 111_200
-const ADDRESS = 'Bridge Street, Westminster, London SW1A 2JR, United Kingdom'
 const EMPTY_DATA = { address: null, mapImagePath: null, weather: null }
 
 async function startWatch(options?: TestOptions, latencyMs = 0) {
@@ -34,9 +34,9 @@ async function startWatch(options?: TestOptions, latencyMs = 0) {
             providers.map(
                 ({ stateStore }) => stateStore.getState().requestCount,
             ),
-        moveNorth: (distanceM: number) => {
+        movePositionNorth: (distanceM: number) => {
             services.locationSource.stateStore.setState({
-                lat: START_LATITUDE + distanceM / METERS_PER_DEGREE,
+                lat: START_LATITUDE + distanceM / METERS_PER_LATITUDE_DEGREE,
             })
         },
     }
@@ -51,7 +51,7 @@ describe('watchProviderData', () => {
         const { getReadings, services } = await startWatch()
 
         expect(getReadings()).toMatchObject({
-            address: ADDRESS,
+            address: FAKE_ADDRESS,
             weather: { tempC: 9 },
         })
         expect(
@@ -66,9 +66,9 @@ describe('watchProviderData', () => {
     ])(
         'after %d m and %d ms has made %d map requests',
         async (distanceM, elapsedMs, expectedCount) => {
-            const { moveNorth, services } = await startWatch()
+            const { movePositionNorth, services } = await startWatch()
 
-            moveNorth(distanceM)
+            movePositionNorth(distanceM)
             await jest.advanceTimersByTimeAsync(elapsedMs)
 
             expect(
@@ -110,7 +110,7 @@ describe('watchProviderData', () => {
         dependencies.networkStore.setState({ isOnline: true })
         await jest.advanceTimersByTimeAsync(0)
 
-        expect(getReadings().address).toBe(ADDRESS)
+        expect(getReadings().address).toBe(FAKE_ADDRESS)
     })
 
     it('clears the data when the fix expires', async () => {
@@ -123,17 +123,17 @@ describe('watchProviderData', () => {
     })
 
     it('clears the data at once when the position jumps by 5 km', async () => {
-        const { moveNorth, getReadings } = await startWatch()
+        const { movePositionNorth, getReadings } = await startWatch()
 
-        moveNorth(5000)
+        movePositionNorth(5000)
 
         expect(getReadings()).toMatchObject(EMPTY_DATA)
     })
 
     it('drops a response that arrives after the position has jumped', async () => {
-        const { moveNorth, getReadings } = await startWatch({}, 500)
+        const { movePositionNorth, getReadings } = await startWatch({}, 500)
 
-        moveNorth(5000)
+        movePositionNorth(5000)
         await jest.advanceTimersByTimeAsync(600)
 
         expect(getReadings()).toMatchObject(EMPTY_DATA)

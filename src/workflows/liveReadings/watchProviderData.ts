@@ -63,7 +63,11 @@ function isRequestCurrent(
     request: PreviewRequest,
 ): boolean {
     const { fix, previewRequest } = liveReadingsStore.getState()
-    return previewRequest === request && !!fix && !isOutOfRange(request, fix)
+    return (
+        previewRequest === request &&
+        fix !== null &&
+        !isOutOfRange(request, fix)
+    )
 }
 
 function updateProviderData(dependencies: Dependencies): void {
@@ -97,7 +101,7 @@ export function watchProviderData(dependencies: Dependencies): Unsubscribe {
         updateProviderData(dependencies)
         const { previewRequest } = liveReadingsStore.getState()
         if (previewRequest) {
-            // `getWeather` answers from its cache until the snapshot expires.
+            // `getWeather` returns its cached value until the snapshot expires.
             updateWeather(dependencies, previewRequest).catch(logger.logError)
         }
     }

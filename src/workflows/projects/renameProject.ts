@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies'
 import { movePhotosToProject } from '../library/movePhotosToProject'
 import { parseProjectName, saveProject } from './saveProject'
 
-async function renameInPhotos(
+async function renameProjectInPhotos(
     dependencies: Dependencies,
     previousName: string,
     name: string,
@@ -19,12 +19,14 @@ async function renameInPhotos(
 }
 
 /** An exported report keeps the `projectName` that its PDF shows. Its filter is renamed, so that it can be reopened. */
-async function renameInReports(
+async function renameProjectInReports(
     { reportDraftStore, reportStore }: Dependencies,
     previousName: string,
     name: string,
 ): Promise<void> {
-    function renameInDraft<Draft extends ReportDraft>(draft: Draft): Draft {
+    function renameProjectInDraft<Draft extends ReportDraft>(
+        draft: Draft,
+    ): Draft {
         const { projectName, projectFilter } = draft
         return {
             ...draft,
@@ -37,7 +39,7 @@ async function renameInReports(
     for (const report of await reportStore.loadReports()) {
         const { projectName, projectFilter } = report
         if (projectName === previousName || projectFilter === previousName) {
-            const renamedReport = renameInDraft(report)
+            const renamedReport = renameProjectInDraft(report)
             await reportStore.saveReport(
                 isExported(report)
                     ? { ...renamedReport, projectName }
@@ -48,7 +50,9 @@ async function renameInReports(
 
     const { draft } = reportDraftStore.getState()
     if (draft) {
-        await reportDraftStore.updateState({ draft: renameInDraft(draft) })
+        await reportDraftStore.updateState({
+            draft: renameProjectInDraft(draft),
+        })
     }
 }
 
@@ -79,8 +83,8 @@ export async function renameProject(
     if (settingsStore.getState().projectName === previousName) {
         await settingsStore.updateState({ projectName: name })
     }
-    await renameInPhotos(dependencies, previousName, name)
-    await renameInReports(dependencies, previousName, name)
+    await renameProjectInPhotos(dependencies, previousName, name)
+    await renameProjectInReports(dependencies, previousName, name)
     await saveProject(
         dependencies,
         { name, isArchived: project?.isArchived ?? false },

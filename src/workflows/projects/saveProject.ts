@@ -4,18 +4,13 @@ import {
     normalizeProjectName,
     type Project,
 } from '../../domain/projects'
-import { countGraphemes } from '../../domain/text'
+import { assertGraphemeCount } from '../../domain/text'
 import type { Dependencies } from '../dependencies'
 
 /** Returns the normalized name, or throws a `RangeError` if it is empty or too long. */
 export function parseProjectName(text: string): string {
     const name = normalizeProjectName(text)
-    const graphemeCount = countGraphemes(name)
-    if (graphemeCount < 1 || graphemeCount > MAX_NAME_GRAPHEMES) {
-        throw new RangeError(
-            `A project name must have 1 to ${MAX_NAME_GRAPHEMES} graphemes, received ${graphemeCount}`,
-        )
-    }
+    assertGraphemeCount('name', name, [1, MAX_NAME_GRAPHEMES])
     return name
 }
 

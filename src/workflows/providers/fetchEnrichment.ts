@@ -1,22 +1,9 @@
-import type { CaptureSnapshot } from '../../domain/captureSnapshot'
-import type { Coordinates } from '../../domain/location'
-import { MAX_MAP_LATITUDE, type MapImageOptions } from '../../domain/mapImage'
-import { getVisibleLocation, type SyncFailure } from '../../domain/photo'
-import { getTemplate } from '../../domain/templates'
+import type { SyncFailure } from '../../domain/photo'
 import { ProviderError } from '../../services/providerError'
 import type { Dependencies } from '../dependencies'
 import { createTemporaryPath } from '../storage/temporaryFiles'
+import type { EnrichmentRequest } from './enrichmentRequest'
 import { requestWithTimeout } from './requestWithTimeout'
-
-/** About 11 m. Photos within one such cell share a request. */
-const CACHE_DECIMAL_COUNT = 4
-
-interface EnrichmentRequest {
-    readonly coordinates: Coordinates
-    /** `null` requests no map. */
-    readonly mapImageOptions: MapImageOptions | null
-    readonly needsAddress: boolean
-}
 
 /** Whichever of map and address arrived, and the reason if one did not. */
 export interface Enrichment {
@@ -24,46 +11,6 @@ export interface Enrichment {
     /** A temporary file that belongs to the cache. */
     readonly mapImagePath: string | null
     readonly failure: SyncFailure | null
-}
-
-type StampInputs = Pick<
-    CaptureSnapshot,
-    'address' | 'mapImagePath' | 'stampSettings' | 'templateId'
->
-
-/** What a stamp at `coordinates` lacks and a configured provider can supply, or `null` for nothing. */
-export function getEnrichmentRequestAt(
-    { addressLookup, mapImageSource }: Dependencies,
-    { address, mapImagePath, stampSettings, templateId }: StampInputs,
-    { lat, lon }: Coordinates,
-): EnrichmentRequest | null {
-    const needsAddress = addressLookup !== null && address === null
-    const needsMap =
-        mapImageSource !== null &&
-        mapImagePath === null &&
-        stampSettings.showMap &&
-        Math.abs(lat) <= MAX_MAP_LATITUDE
-    if (!stampSettings.showLocation || (!needsAddress && !needsMap)) {
-        return null
-    }
-    return {
-        coordinates: {
-            lat: Number(lat.toFixed(CACHE_DECIMAL_COUNT)),
-            lon: Number(lon.toFixed(CACHE_DECIMAL_COUNT)),
-        },
-        mapImageOptions: needsMap
-            ? getTemplate(templateId).mapImageOptions
-            : null,
-        needsAddress,
-    }
-}
-
-export function getEnrichmentRequest(
-    dependencies: Dependencies,
-    snapshot: CaptureSnapshot,
-): EnrichmentRequest | null {
-    const location = getVisibleLocation(snapshot)
-    return location && getEnrichmentRequestAt(dependencies, snapshot, location)
 }
 
 async function fetchMapImagePath(

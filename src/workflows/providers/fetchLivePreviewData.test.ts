@@ -11,7 +11,7 @@ describe('fetchLivePreviewData', () => {
         [51.50074, 1],
         [51.50076, 2],
     ])(
-        'at latitude %d and a capture at 51.5007 send %d map requests',
+        'at latitude %d, followed by a capture at 51.5007, results in %d map requests',
         async (lat, requestCount) => {
             const pipeline = await startPipeline()
 

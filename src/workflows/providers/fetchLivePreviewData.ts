@@ -1,11 +1,8 @@
 import type { Coordinates } from '../../domain/location'
 import { getCaptureSnapshot } from '../capture/getCaptureSnapshot'
 import type { Dependencies } from '../dependencies'
-import {
-    fetchEnrichment,
-    getEnrichmentRequestAt,
-    type Enrichment,
-} from './fetchEnrichment'
+import { getEnrichmentRequestAt } from './enrichmentRequest'
+import { fetchEnrichment, type Enrichment } from './fetchEnrichment'
 
 /** The address and map that the current settings show at `coordinates`. Never rejects; requests nothing offline. */
 export async function fetchLivePreviewData(

@@ -17,24 +17,24 @@ function eraseRecordsAndSidecars({ services }: Pipeline) {
 }
 
 describe('recovery from a corrupt shard', () => {
-    async function corruptAndRestart() {
-        const before = await startPipeline()
-        const photo = await captureAndRender(before, 'Pump 3')
-        before.services.keyValueStorage.values.set(
+    async function restartWithCorruptShard() {
+        const firstRun = await startPipeline()
+        const photo = await captureAndRender(firstRun, 'Pump 3')
+        firstRun.services.keyValueStorage.values.set(
             'photos/0',
             '{"version":1,"da',
         )
-        return { photo, pipeline: await restartPipeline(before) }
+        return { photo, pipeline: await restartPipeline(firstRun) }
     }
 
     it('rebuilds the records from their sidecars', async () => {
-        const { photo, pipeline } = await corruptAndRestart()
+        const { photo, pipeline } = await restartWithCorruptShard()
 
         expect(listPhotos(pipeline)).toEqual([photo])
     })
 
     it('never overwrites the shard', async () => {
-        const { pipeline } = await corruptAndRestart()
+        const { pipeline } = await restartWithCorruptShard()
 
         await captureAndRender(pipeline)
 
@@ -43,8 +43,8 @@ describe('recovery from a corrupt shard', () => {
         )
     })
 
-    it('tells the user at the first start only', async () => {
-        const { pipeline } = await corruptAndRestart()
+    it('reports the shard at the first start only', async () => {
+        const { pipeline } = await restartWithCorruptShard()
 
         const starts = [pipeline, await restartPipeline(pipeline)]
 
@@ -59,50 +59,50 @@ describe('recovery from a corrupt shard', () => {
 
 describe('recovery from an erased database', () => {
     it('rebuilds the records from their sidecars', async () => {
-        const before = await startPipeline()
-        const photo = await captureAndRender(before, 'Pump 3')
-        before.services.keyValueStorage.values.clear()
+        const firstRun = await startPipeline()
+        const photo = await captureAndRender(firstRun, 'Pump 3')
+        firstRun.services.keyValueStorage.values.clear()
 
-        expect(listPhotos(await restartPipeline(before))).toEqual([photo])
+        expect(listPhotos(await restartPipeline(firstRun))).toEqual([photo])
     })
 
     it('continues the sequence numbers', async () => {
-        const before = await startPipeline()
-        await captureAndRender(before)
-        await captureAndRender(before)
-        before.services.keyValueStorage.values.clear()
+        const firstRun = await startPipeline()
+        await captureAndRender(firstRun)
+        await captureAndRender(firstRun)
+        firstRun.services.keyValueStorage.values.clear()
 
-        const photo = await captureAndRender(await restartPipeline(before))
+        const photo = await captureAndRender(await restartPipeline(firstRun))
 
         expect(photo.sequenceNumber).toBe(3)
     })
 
     it('adds a stamped file without a sidecar with only its EXIF values', async () => {
-        const before = await startPipeline()
-        setFix(before, { lat: 12.5, lon: 77.5 })
-        const lost = await captureAndRender(before, 'Pump 3')
-        eraseRecordsAndSidecars(before)
+        const firstRun = await startPipeline()
+        setFix(firstRun, { lat: 12.5, lon: 77.5 })
+        const capturedPhoto = await captureAndRender(firstRun, 'Pump 3')
+        eraseRecordsAndSidecars(firstRun)
 
-        const photos = listPhotos(await restartPipeline(before))
+        const photos = listPhotos(await restartPipeline(firstRun))
 
         expect(
-            photos.find(({ fileName }) => fileName === lost.fileName),
+            photos.find(({ fileName }) => fileName === capturedPhoto.fileName),
         ).toMatchObject({
             source: 'imported',
             originalPath: null,
-            capturedAt: `${lost.capturedAt.slice(0, 19)}.000Z`,
+            capturedAt: `${capturedPhoto.capturedAt.slice(0, 19)}.000Z`,
             location: { lat: 12.5, lon: 77.5, accuracyM: null },
             address: null,
         })
     })
 
     it('keeps the mark of a mocked fix on a stamped file without a sidecar', async () => {
-        const before = await startPipeline()
-        setFix(before, { isMocked: true })
-        await captureAndRender(before)
-        eraseRecordsAndSidecars(before)
+        const firstRun = await startPipeline()
+        setFix(firstRun, { isMocked: true })
+        await captureAndRender(firstRun)
+        eraseRecordsAndSidecars(firstRun)
 
-        const photos = listPhotos(await restartPipeline(before))
+        const photos = listPhotos(await restartPipeline(firstRun))
 
         expect(
             photos.flatMap(({ location }) => location?.isMocked ?? []),
@@ -110,12 +110,12 @@ describe('recovery from an erased database', () => {
     })
 
     it('adds an original without a sidecar with no time and no location', async () => {
-        const before = await startPipeline()
-        setOnline(before, false)
-        await startCapture(before)
-        eraseRecordsAndSidecars(before)
+        const firstRun = await startPipeline()
+        setOnline(firstRun, false)
+        await startCapture(firstRun)
+        eraseRecordsAndSidecars(firstRun)
 
-        expect(listPhotos(await restartPipeline(before))).toMatchObject([
+        expect(listPhotos(await restartPipeline(firstRun))).toMatchObject([
             {
                 directoryName: 'Recovered',
                 captureTimeKind: 'unknown',
@@ -127,13 +127,13 @@ describe('recovery from an erased database', () => {
     })
 
     it('keeps a file that cannot be decoded', async () => {
-        const before = await startPipeline()
-        await before.services.fileSystem.writeFile(
+        const firstRun = await startPipeline()
+        await firstRun.services.fileSystem.writeFile(
             'Photos/Site/damaged.jpg',
             'not a JPEG',
         )
 
-        expect(listStampedPaths(await restartPipeline(before))).toEqual([
+        expect(listStampedPaths(await restartPipeline(firstRun))).toEqual([
             'Photos/Site/damaged.jpg',
         ])
     })

@@ -1,4 +1,5 @@
 import { readJsonFile, STAGING_SUFFIX } from '../../db/jsonFile'
+import { compareCaptureTimes } from '../../domain/comparators'
 import { PhotoSchema, type Photo } from '../../domain/photo'
 import { includeReferencedProjects } from '../../domain/projects'
 import { getSidecarPath, SIDECARS_DIRECTORY } from '../../domain/storagePaths'
@@ -9,7 +10,7 @@ import { listBaseNames } from './listBaseNames'
 import { recoverOrphanFiles } from './recoverOrphanFiles'
 
 /** Sidecars without a record, oldest first. One without an image is left over from a purge. */
-async function readLostRecords({
+async function readOrphanSidecars({
     fileSystem,
     photoStore,
 }: Dependencies): Promise<Photo[]> {
@@ -24,16 +25,15 @@ async function readLostRecords({
             photos.push(photo)
         }
     }
-    return photos.sort(
-        (first, second) =>
-            Date.parse(first.capturedAt) - Date.parse(second.capturedAt),
-    )
+    return photos.sort(compareCaptureTimes)
 }
 
 /** Resolves with the number of records added. Their projects are added too. */
-async function addLostRecords(dependencies: Dependencies): Promise<number> {
+async function addRecordsFromSidecars(
+    dependencies: Dependencies,
+): Promise<number> {
     const { photoStore, projectStore } = dependencies
-    const photos = await readLostRecords(dependencies)
+    const photos = await readOrphanSidecars(dependencies)
     const projectNames = new Set(
         photos.flatMap(({ projectName }) => projectName ?? []),
     )
@@ -66,11 +66,11 @@ export async function recoverPhotos(dependencies: Dependencies): Promise<void> {
         return
     }
 
-    // Keeps the recovery due if it is interrupted after the first records are added.
+    // Makes the next start repeat the recovery if it is interrupted after the first records are added.
     await recoveryStore.updateState({ hasScannedFiles: false })
     // The queue makes a concurrent restore wait, which would otherwise add the same ids.
     const recoveredCount = await dependencies.photoQueue.add(() =>
-        addLostRecords(dependencies),
+        addRecordsFromSidecars(dependencies),
     )
     if (newKeys.length > 0 || recoveredCount > 0) {
         unreadableDataStore.setState(({ keys }) => ({

@@ -34,3 +34,13 @@ export function dismissDueReminders(
             reminder.photoId === photoId && isReminderDue(reminder, nowMs),
     )
 }
+
+export function cancelPhotoReminders(
+    dependencies: Dependencies,
+    photoIds: readonly string[],
+): Promise<void> {
+    const photoIdSet = new Set(photoIds)
+    return cancelReminders(dependencies, ({ photoId }) =>
+        photoIdSet.has(photoId),
+    )
+}

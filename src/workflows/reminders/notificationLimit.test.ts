@@ -24,7 +24,7 @@ describe('200 captures a minute apart with a delay of 1440 minutes', () => {
     )
     const photoIds = photos.map(({ id }) => id)
 
-    async function scheduleConcurrently() {
+    async function scheduleAllReminders() {
         const { dependencies, services } = await createTestDependencies({
             settings: { autoReminderOn: true, autoReminderDelayMin: 1440 },
         })
@@ -37,7 +37,7 @@ describe('200 captures a minute apart with a delay of 1440 minutes', () => {
     }
 
     it('store a reminder for every photo', async () => {
-        const { services } = await scheduleConcurrently()
+        const { services } = await scheduleAllReminders()
 
         const { dependencies } = await createTestDependencies({ services })
 
@@ -49,14 +49,14 @@ describe('200 captures a minute apart with a delay of 1440 minutes', () => {
     })
 
     it('register only the earliest 60 notifications', async () => {
-        const { getPendingPhotoIds } = await scheduleConcurrently()
+        const { getPendingPhotoIds } = await scheduleAllReminders()
 
         expect(getPendingPhotoIds()).toEqual(photoIds.slice(0, 60))
     })
 
     it('release the latest notification for an earlier reminder', async () => {
         const { dependencies, getPendingPhotoIds } =
-            await scheduleConcurrently()
+            await scheduleAllReminders()
 
         await addReminders(dependencies, [buildReminder(10)])
 
@@ -65,7 +65,7 @@ describe('200 captures a minute apart with a delay of 1440 minutes', () => {
 
     it('become overdue or refill the notifications when 100 are due', async () => {
         const { dependencies, services, getPendingPhotoIds } =
-            await scheduleConcurrently()
+            await scheduleAllReminders()
         setClock(1440 - 200 + 99)
         services.reminderScheduler.deliverNotifications(Date.now())
 

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
+import { planNotifications } from '../../domain/notificationPlan'
 import type { Reminder } from '../../domain/reminder'
-import { advanceReminders, planNotifications } from '../../domain/reminderList'
+import { advanceReminders } from '../../domain/reminderList'
 import type { Dependencies } from '../dependencies'
 import { getNotificationText } from './notificationText'
 

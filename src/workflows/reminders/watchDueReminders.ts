@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../services/subscription'
 import type { Dependencies } from '../dependencies'
 import { reconcileReminders } from './reconcileReminders'
 
-/** Lets the operating system deliver the notification first, which makes capacity for the next one. */
+/** Lets the operating system deliver the notification first, which frees capacity for the next one. */
 const DELIVERY_MARGIN_MS = 2000
 /** A longer delay overflows the timer, which then fires at once. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1

@@ -28,19 +28,19 @@ export async function commitStampedFile(
         versions: [...photo.versions, { revision: photo.revision, sha256 }],
         renderedRevision: photo.revision,
     }
-    const rendered = { ...photo, ...changes }
-    const stampedPath = getStampedPath(rendered)
+    const renderedPhoto = { ...photo, ...changes }
+    const stampedPath = getStampedPath(renderedPhoto)
 
-    await runFileTransaction(dependencies, rendered, async () => {
-        await storeThumbnail(fileSystem, thumbnail, rendered)
+    await runFileTransaction(dependencies, renderedPhoto, async () => {
+        await storeThumbnail(fileSystem, thumbnail, renderedPhoto)
         if (hasStampedFile(photo) && fileSystem.hasFile(stampedPath)) {
             await fileSystem.moveFile(stampedPath, getRollbackPath(photo.id))
         }
         await fileSystem.moveFile(sourcePath, stampedPath)
-        await photoStore.updatePhotos([photo.id], (latest) => ({
-            ...latest,
+        await photoStore.updatePhotos([photo.id], (latestPhoto) => ({
+            ...latestPhoto,
             ...changes,
         }))
     })
-    return rendered
+    return renderedPhoto
 }

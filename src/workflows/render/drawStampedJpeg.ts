@@ -55,7 +55,7 @@ async function captureStamp(
 }
 
 /** Downscales a larger original first: the host decodes all of it, and Android cannot draw a bitmap over 100 MB. */
-async function captureAtSize(
+async function captureStampAtSize(
     dependencies: Dependencies,
     request: Omit<RenderRequest, 'size'>,
     maxLongSide: number,
@@ -81,16 +81,16 @@ async function captureAtSize(
     })
 }
 
-async function captureWithRetry(
+async function captureStampWithRetry(
     dependencies: Dependencies,
     request: Omit<RenderRequest, 'size'>,
     maxLongSide: number,
 ): Promise<Uint8Array> {
     try {
-        return await captureAtSize(dependencies, request, maxLongSide)
+        return await captureStampAtSize(dependencies, request, maxLongSide)
     } catch (error) {
         dependencies.logger.logError(error)
-        return captureAtSize(dependencies, request, RETRY_LONG_SIDE)
+        return captureStampAtSize(dependencies, request, RETRY_LONG_SIDE)
     }
 }
 
@@ -126,7 +126,7 @@ export async function drawStampedJpeg(
         killCount < MAX_FULL_SIZE_KILL_COUNT ? MAX_LONG_SIDE : RETRY_LONG_SIDE
     try {
         await fileSystem.writeFile(countPath, serializeValue(killCount + 1))
-        return await captureWithRetry(dependencies, request, maxLongSide)
+        return await captureStampWithRetry(dependencies, request, maxLongSide)
     } finally {
         fileSystem.deleteFile(countPath)
     }

@@ -33,7 +33,7 @@ async function addDerivedFields(
 }
 
 /** True if the next render is the first one of `photo` that lacks neither map nor address. */
-function isBecomingFinal(photo: Photo): boolean {
+function isFirstCompleteRender(photo: Photo): boolean {
     const hasUnrenderedScan = photo.edits.some(
         ({ type, revision }) =>
             type === 'scan' && revision > photo.renderedRevision,
@@ -51,10 +51,10 @@ export async function renderPhotoInTask(
     photoId: string,
 ): Promise<void> {
     const { activeCaptures, fileSystem, photoStore } = dependencies
-    const stored = photoStore.getPhoto(photoId)
+    const storedPhoto = photoStore.getPhoto(photoId)
     if (
-        !stored?.originalPath ||
-        !needsRender(stored) ||
+        !storedPhoto?.originalPath ||
+        !needsRender(storedPhoto) ||
         activeCaptures.has(photoId)
     ) {
         return
@@ -64,19 +64,25 @@ export async function renderPhotoInTask(
     await resolveJournalEntry(dependencies, photoId)
     const photo = await addDerivedFields(
         fileSystem,
-        stored,
-        stored.originalPath,
+        storedPhoto,
+        storedPhoto.originalPath,
     )
-    const rendered = await runWithTemporaryJpeg(fileSystem, async (path) => {
-        const jpeg = await drawStampedJpeg(dependencies, photo)
-        await fileSystem.writeFile(path, insertExif(jpeg, photo))
-        return commitStampedFile(dependencies, photo, path)
-    })
+    const renderedPhoto = await runWithTemporaryJpeg(
+        fileSystem,
+        async (path) => {
+            const jpeg = await drawStampedJpeg(dependencies, photo)
+            await fileSystem.writeFile(path, insertExif(jpeg, photo))
+            return commitStampedFile(dependencies, photo, path)
+        },
+    )
 
     const { logger, mediaLibrary, settingsStore } = dependencies
-    if (settingsStore.getState().mediaLibraryCopyOn && isBecomingFinal(photo)) {
+    if (
+        settingsStore.getState().mediaLibraryCopyOn &&
+        isFirstCompleteRender(photo)
+    ) {
         await mediaLibrary
-            .saveImage(getStampedPath(rendered))
+            .saveImage(getStampedPath(renderedPhoto))
             .catch(logger.logError)
     }
 }

@@ -1,5 +1,6 @@
 import { createPhotoRecord } from '../../domain/newPhoto'
 import type { Photo, PixelSize } from '../../domain/photo'
+import type { ImportedFields } from '../../domain/photoImport'
 import { DEFAULT_TEMPLATE_ID } from '../../domain/settings'
 import { getStampedPath, type PhotoName } from '../../domain/storagePaths'
 import { getTemplate } from '../../domain/templates'
@@ -8,19 +9,9 @@ import { getStampSettings } from '../getStampSettings'
 import { runFileTransaction } from './fileTransaction'
 import { createThumbnail, storeThumbnail } from './photoFiles'
 
-/** The values that an image's own metadata supplies. */
-export type ImageMetadataFields = Pick<
-    Photo,
-    | 'capturedAt'
-    | 'utcOffsetMinutes'
-    | 'localDate'
-    | 'captureTimeKind'
-    | 'location'
->
-
 interface UnstampedImage {
     readonly identity: Pick<Photo, 'id' | 'projectName'> & PhotoName
-    readonly metadata: ImageMetadataFields
+    readonly metadata: ImportedFields
     readonly sourcePath: string
     /** May be transposed relative to the upright image. */
     readonly size: PixelSize

@@ -20,29 +20,29 @@ import { hasImageFile, isStampedFileIntact } from './photoFiles'
 
 async function rollBackRender(
     fileSystem: FileSystem,
-    stored: Photo,
-    intended: Photo,
+    storedPhoto: Photo,
+    intendedPhoto: Photo,
 ): Promise<void> {
-    const rollbackPath = getRollbackPath(stored.id)
+    const rollbackPath = getRollbackPath(storedPhoto.id)
     if (fileSystem.hasFile(rollbackPath)) {
-        fileSystem.deleteFile(getStampedPath(stored))
-        await fileSystem.moveFile(rollbackPath, getStampedPath(stored))
+        fileSystem.deleteFile(getStampedPath(storedPhoto))
+        await fileSystem.moveFile(rollbackPath, getStampedPath(storedPhoto))
     } else if (
-        !hasStampedFile(stored) &&
-        (await isStampedFileIntact(fileSystem, intended))
+        !hasStampedFile(storedPhoto) &&
+        (await isStampedFileIntact(fileSystem, intendedPhoto))
     ) {
-        fileSystem.deleteFile(getStampedPath(intended))
+        fileSystem.deleteFile(getStampedPath(intendedPhoto))
     }
-    fileSystem.deleteFile(getThumbnailPath(intended))
+    fileSystem.deleteFile(getThumbnailPath(intendedPhoto))
 }
 
 async function rollBackMove(
     fileSystem: FileSystem,
-    stored: Photo,
-    intended: Photo,
+    storedPhoto: Photo,
+    intendedPhoto: Photo,
 ): Promise<void> {
-    const storedPath = getStampedPath(stored)
-    const intendedPath = getStampedPath(intended)
+    const storedPath = getStampedPath(storedPhoto)
+    const intendedPath = getStampedPath(intendedPhoto)
     if (!fileSystem.hasFile(storedPath) && fileSystem.hasFile(intendedPath)) {
         await fileSystem.moveFile(intendedPath, storedPath)
     }
@@ -53,32 +53,32 @@ function closeTransaction(
     { fileSystem, photoStore }: Dependencies,
     photoId: string,
 ): void {
-    const stored = photoStore.getPhoto(photoId)
-    if (stored) {
+    const storedPhoto = photoStore.getPhoto(photoId)
+    if (storedPhoto) {
         fileSystem.deleteFile(getRollbackPath(photoId))
-        const previousVersion = stored.versions.at(-2)
+        const previousVersion = storedPhoto.versions.at(-2)
         if (previousVersion) {
             const renderedRevision = previousVersion.revision
             fileSystem.deleteFile(
                 getThumbnailPath({ id: photoId, renderedRevision }),
             )
         }
-        if (stored.originalPath === null) {
+        if (storedPhoto.originalPath === null) {
             fileSystem.deleteFile(getOriginalPath(photoId))
         }
     }
     fileSystem.deleteFile(getJournalEntryPath(photoId))
 }
 
-/** Adds the missing record of a photo whose image reached storage. A sidecar is a committed state, so it wins. */
+/** Adds the missing record of a photo whose image reached storage. A sidecar is a committed state, so it takes precedence. */
 async function restoreMissingRecord(
     { fileSystem, photoStore }: Dependencies,
-    intended: Photo,
+    intendedPhoto: Photo,
 ): Promise<void> {
-    const sidecarPath = getSidecarPath(intended.id)
+    const sidecarPath = getSidecarPath(intendedPhoto.id)
     const sidecar = await readJsonFile(fileSystem, sidecarPath, PhotoSchema)
-    if (sidecar || hasImageFile(fileSystem, intended)) {
-        await photoStore.addPhotos([sidecar ?? intended])
+    if (sidecar || hasImageFile(fileSystem, intendedPhoto)) {
+        await photoStore.addPhotos([sidecar ?? intendedPhoto])
     }
 }
 
@@ -87,12 +87,12 @@ async function discardUnreadableEntry(
     { fileSystem, photoStore, recoveryStore }: Dependencies,
     photoId: string,
 ): Promise<void> {
-    const [stored] = await photoStore.loadPhotos([photoId])
-    if (!stored && fileSystem.hasFile(getOriginalPath(photoId))) {
+    const [storedPhoto] = await photoStore.loadPhotos([photoId])
+    if (!storedPhoto && fileSystem.hasFile(getOriginalPath(photoId))) {
         await recoveryStore.updateState({ hasScannedFiles: false })
     }
     // The original can reproduce this file, and it would block the next render.
-    if (stored && canRestamp(stored)) {
+    if (storedPhoto && canRestamp(storedPhoto)) {
         fileSystem.deleteFile(getRollbackPath(photoId))
     }
     fileSystem.deleteFile(getJournalEntryPath(photoId))
@@ -108,47 +108,47 @@ export async function resolveJournalEntry(
     if (!fileSystem.hasFile(entryPath)) {
         return
     }
-    const intended = await readJsonFile(fileSystem, entryPath, PhotoSchema)
-    if (!intended) {
+    const intendedPhoto = await readJsonFile(fileSystem, entryPath, PhotoSchema)
+    if (!intendedPhoto) {
         await discardUnreadableEntry(dependencies, photoId)
         return
     }
 
     if ((await photoStore.loadPhotos([photoId])).length === 0) {
-        await restoreMissingRecord(dependencies, intended)
+        await restoreMissingRecord(dependencies, intendedPhoto)
     }
-    const stored = photoStore.getPhoto(photoId)
-    if (!stored) {
-        fileSystem.deleteFile(getThumbnailPath(intended))
-    } else if (stored.renderedRevision < intended.renderedRevision) {
-        await rollBackRender(fileSystem, stored, intended)
-    } else if (hasStampedFile(stored)) {
-        await rollBackMove(fileSystem, stored, intended)
+    const storedPhoto = photoStore.getPhoto(photoId)
+    if (!storedPhoto) {
+        fileSystem.deleteFile(getThumbnailPath(intendedPhoto))
+    } else if (storedPhoto.renderedRevision < intendedPhoto.renderedRevision) {
+        await rollBackRender(fileSystem, storedPhoto, intendedPhoto)
+    } else if (hasStampedFile(storedPhoto)) {
+        await rollBackMove(fileSystem, storedPhoto, intendedPhoto)
     }
     await photoStore.writeSidecar(photoId)
     closeTransaction(dependencies, photoId)
 }
 
 /**
- * Journals `intended`, the record as it will be, and runs `applyChange`, which changes the files and then
+ * Journals `intendedPhoto`, the record as it will be, and runs `applyChange`, which changes the files and then
  * writes the record. That write is the commit point: after a failure or a kill, `resolveJournalEntry`
  * rolls the files back. Call it from a `photoQueue` task unless the photo is an active capture.
  */
 export async function runFileTransaction(
     dependencies: Dependencies,
-    intended: Photo,
+    intendedPhoto: Photo,
     applyChange: () => Promise<void>,
 ): Promise<void> {
     const { fileSystem, logger } = dependencies
-    const entryPath = getJournalEntryPath(intended.id)
-    await resolveJournalEntry(dependencies, intended.id)
+    const entryPath = getJournalEntryPath(intendedPhoto.id)
+    await resolveJournalEntry(dependencies, intendedPhoto.id)
 
     try {
-        await fileSystem.writeFile(entryPath, serializeValue(intended))
+        await fileSystem.writeFile(entryPath, serializeValue(intendedPhoto))
         await applyChange()
-        closeTransaction(dependencies, intended.id)
+        closeTransaction(dependencies, intendedPhoto.id)
     } catch (error) {
-        await resolveJournalEntry(dependencies, intended.id).catch(
+        await resolveJournalEntry(dependencies, intendedPhoto.id).catch(
             logger.logError,
         )
         throw error

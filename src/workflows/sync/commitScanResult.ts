@@ -22,8 +22,8 @@ async function applyScanResult(
     photoId: string,
     enrichment: Enrichment,
 ): Promise<void> {
-    const stored = dependencies.photoStore.getPhoto(photoId)
-    if (stored?.deletedAt !== null || !needsSync(stored)) {
+    const storedPhoto = dependencies.photoStore.getPhoto(photoId)
+    if (storedPhoto?.deletedAt !== null || !needsSync(storedPhoto)) {
         return
     }
     const { address, mapImagePath, failure } = enrichment

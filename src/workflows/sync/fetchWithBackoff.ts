@@ -1,10 +1,8 @@
 import type { Photo } from '../../domain/photo'
 import type { Dependencies } from '../dependencies'
-import {
-    fetchEnrichment,
-    getEnrichmentRequest,
-    type Enrichment,
-} from '../providers/fetchEnrichment'
+import { getEnrichmentRequest } from '../providers/enrichmentRequest'
+import { fetchEnrichment, type Enrichment } from '../providers/fetchEnrichment'
+import { waitForDelay } from '../timers'
 
 /** The sum exceeds Mapbox's one-minute rate limit window. */
 const BACKOFF_DELAYS_MS = [2000, 4000, 8000, 16_000, 32_000]
@@ -22,7 +20,7 @@ export async function fetchWithBackoff(
         if (enrichment.failure?.cause !== 'rate_limited') {
             break
         }
-        await new Promise((resolve) => setTimeout(resolve, delayMs))
+        await waitForDelay(delayMs)
         if (!isRunning()) {
             break
         }

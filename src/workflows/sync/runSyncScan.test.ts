@@ -15,7 +15,7 @@ import { ORIGINALS_DIRECTORY } from '../../domain/storagePaths'
 import { runSyncScan } from './runSyncScan'
 import { stopSyncScan } from './stopSyncScan'
 
-async function stopDuringFirstRender(pipeline: Pipeline) {
+async function stopScanAtFirstRender(pipeline: Pipeline) {
     const unsubscribe = watchRenderJobs(pipeline, () => {
         stopSyncScan(pipeline.dependencies)
     })
@@ -163,7 +163,7 @@ describe('a stopped scan', () => {
     it('completes only the photo that was rendering', async () => {
         const pipeline = await startWithPendingPhotos(3)
 
-        await stopDuringFirstRender(pipeline)
+        await stopScanAtFirstRender(pipeline)
 
         expect(getScanState(pipeline)).toMatchObject({
             status: 'stopped',
@@ -174,7 +174,7 @@ describe('a stopped scan', () => {
 
     it('resumes with the remaining photos', async () => {
         const pipeline = await startWithPendingPhotos(3)
-        await stopDuringFirstRender(pipeline)
+        await stopScanAtFirstRender(pipeline)
 
         await runSyncScan(pipeline.dependencies)
 

@@ -47,7 +47,7 @@ async function scanPhotos(
         isLatestScan() && syncScanStore.getState().status === 'running'
     const fetches = new Map<Photo, Promise<Enrichment>>()
 
-    function fetchOnce(photo: Photo): Promise<Enrichment> {
+    function getEnrichment(photo: Photo): Promise<Enrichment> {
         const result =
             fetches.get(photo) ??
             fetchWithBackoff(dependencies, photo, isRunning)
@@ -63,10 +63,13 @@ async function scanPhotos(
             totalCount: photos.length,
             currentPhotoId: photo.id,
         })
-        for (const next of photos.slice(index, index + PREFETCH_PHOTO_COUNT)) {
-            void fetchOnce(next)
+        for (const nextPhoto of photos.slice(
+            index,
+            index + PREFETCH_PHOTO_COUNT,
+        )) {
+            void getEnrichment(nextPhoto)
         }
-        const enrichment = await fetchOnce(photo)
+        const enrichment = await getEnrichment(photo)
         if (!isRunning()) {
             return
         }

@@ -57,7 +57,7 @@ describe('a rate limit', () => {
     })
 })
 
-describe('fetching ahead', () => {
+describe('prefetching', () => {
     it('has at most 8 map requests in flight', async () => {
         const pipeline = await startWithPendingPhotos(20)
         pipeline.services.mapImageSource.stateStore.setState({ latencyMs: 300 })
@@ -68,7 +68,7 @@ describe('fetching ahead', () => {
         expect(getMapRequestCount(pipeline)).toBe(8)
     })
 
-    it('scans 600 photos from 20 spots in a tenth of the virtual time of serial requests', async () => {
+    it('scans 600 photos from 20 positions in a tenth of the virtual time of serial requests', async () => {
         // 0.00009 degrees are 10 m at the equator.
         const photos = Array.from({ length: 600 }, (_, index) =>
             buildPhoto({
