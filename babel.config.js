@@ -5,7 +5,7 @@ module.exports = function createBabelConfig(api) {
             'babel-plugin-react-compiler',
             {
                 sources: (fileName) =>
-                    !/node_modules|\.test\.tsx?$/.test(fileName),
+                    !/node_modules|(\.test\.tsx?$)/.test(fileName),
             },
         ],
         '@babel/plugin-transform-dynamic-import',

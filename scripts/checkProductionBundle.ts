@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import * as v from 'valibot'
 
 const FORBIDDEN_SOURCE_PATTERN =
-    /^\/?(dev|test|bench)\/|\/node_modules\/react-(native-web|dom)\//
+    /(^\/?(dev|test|bench)\/)|\/node_modules\/react-(native-web|dom)\//
 
 const SourceMapSchema = v.pipe(
     v.string(),
