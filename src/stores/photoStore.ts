@@ -14,6 +14,9 @@ import type { Services } from '../services/services'
 import type { ReadonlyStore } from './persistedStore'
 import { createPhotoIndex } from './photoIndex'
 
+/** Bounds the new records that the subscribers' selectors filter in one task. */
+const MAX_SHARDS_PER_NOTIFICATION = 16
+
 /** The state changes only after the write has succeeded. A change that spans shards is atomic per shard. */
 export interface PhotoStore extends ReadonlyStore<PhotoLibrary> {
     readonly loadNewestShard: () => Promise<void>
@@ -65,12 +68,15 @@ export function createPhotoStore(
     }
 
     async function loadShards(shardIndices: readonly number[]): Promise<void> {
-        // Doubling the interval keeps the subscribers' total work linear in the library size.
+        // The interval doubles at first, so that the newest photos appear early.
         let nextNotificationCount = 1
         for (const [loadIndex, shardIndex] of shardIndices.entries()) {
             photoIndex.applyChange(await table.loadShard(shardIndex))
             if (loadIndex + 1 === nextNotificationCount) {
-                nextNotificationCount *= 2
+                nextNotificationCount += Math.min(
+                    nextNotificationCount,
+                    MAX_SHARDS_PER_NOTIFICATION,
+                )
                 setState({ days: photoIndex.getDays() })
             }
         }

@@ -1,5 +1,8 @@
 import { needsRender } from '../domain/photo'
-import { createPhotoSelector } from '../domain/photoLibrary'
+import {
+    createPhotoSelector,
+    selectDeletedPhotos,
+} from '../domain/photoLibrary'
 import { TEMPORARY_DIRECTORY } from '../domain/storagePaths'
 import { archiveSequenceCounters } from './capture/sequenceNumbers'
 import type { Dependencies } from './dependencies'
@@ -48,12 +51,22 @@ export async function resumeRendering(
     }
 }
 
+/** Fills the selectors' caches as the shards arrive, so that no later step filters every record in one task. */
+async function loadOlderShards({ photoStore }: Dependencies): Promise<void> {
+    const unsubscribe = photoStore.subscribe((library) => {
+        selectDeletedPhotos(library)
+        selectUnrenderedPhotos(library)
+    })
+    await photoStore.waitForAllShards().finally(unsubscribe)
+}
+
 /** Loads the older shards and repairs the library. A failed step is logged and does not stop the others. */
 export async function runStartupMaintenance(
     dependencies: Dependencies,
 ): Promise<void> {
     const steps = [
         replayJournal,
+        loadOlderShards,
         recoverPhotos,
         archiveSequenceCounters,
         purgeExpiredPhotos,
