@@ -1,5 +1,7 @@
 import type { Translation } from '../translation'
 
+// U+200E and U+2066…U+2069 keep signed numbers and file names left to right.
+// U+200F keeps a message right to left at the start of a paragraph or after Latin text.
 export const ar: Translation = {
     common: {
         add: 'إضافة',
@@ -7,6 +9,7 @@ export const ar: Translation = {
         back: 'رجوع',
         cancel: 'إلغاء',
         close: 'إغلاق',
+        dismissDialog: 'إغلاق النافذة',
         delete: 'حذف',
         done: 'تم',
         edit: 'تعديل',
@@ -14,6 +17,7 @@ export const ar: Translation = {
         more: 'خيارات أخرى',
         ok: 'حسنًا',
         openMenu: 'فتح القائمة',
+        closeMenu: 'إغلاق القائمة',
         openSettings: 'فتح الإعدادات',
         retry: 'إعادة المحاولة',
         save: 'حفظ',
@@ -26,13 +30,13 @@ export const ar: Translation = {
         photoCount_zero: 'لا صور',
         photoCount_one: 'صورة واحدة',
         photoCount_two: 'صورتان',
-        photoCount_few: '{{count, number}} صور',
-        photoCount_many: '{{count, number}} صورة',
-        photoCount_other: '{{count, number}} صورة',
+        photoCount_few: '\u200f{{count, number}} صور',
+        photoCount_many: '\u200f{{count, number}} صورة',
+        photoCount_other: '\u200f{{count, number}} صورة',
         progress: '{{completed, number}} من {{total, number}}',
-        kilobytes: '{{size, number}} كيلوبايت',
-        megabytes: '{{size, number}} ميغابايت',
-        gigabytes: '{{size, number}} غيغابايت',
+        kilobytes: '{{size, number}}\u00a0كيلوبايت',
+        megabytes: '{{size, number}}\u00a0ميغابايت',
+        gigabytes: '{{size, number}}\u00a0غيغابايت',
         textTooLong:
             'النص طويل جدًا. الحد الأقصى لعدد الأحرف {{limit, number}}.',
         actionFailed: 'لم تنجح العملية. تحقق من المساحة المتاحة وأعد المحاولة.',
@@ -104,7 +108,8 @@ export const ar: Translation = {
             '{lat}': 'خط العرض',
             '{lon}': 'خط الطول',
         },
-        unknownToken: 'لا يمكن تعبئة {{token}}. استخدم الأزرار أدناه.',
+        unknownToken:
+            'لا يمكن تعبئة \u2066{{token}}\u2069. استخدم الأزرار أدناه.',
         resetPattern: 'استخدام الاسم الافتراضي',
         generalSection: 'عام',
         language: 'اللغة',
@@ -248,7 +253,7 @@ export const ar: Translation = {
         },
     },
     cameraStatus: {
-        accuracy: 'دقة GPS في حدود {{accuracy}}',
+        accuracy: 'دقة GPS في حدود \u200e{{accuracy}}',
         unknownAccuracy: 'الدقة غير معروفة',
         goodFixMessage:
             'الموقع المختوم يقع على الأرجح ضمن هذه المسافة من مكانك.',
@@ -357,11 +362,14 @@ export const ar: Translation = {
     values: {
         meters: '{{value}} م',
         feet: '{{value}} قدم',
-        celsius: '{{value}}°م',
-        fahrenheit: '{{value}}°ف',
+        celsius: '\u2066{{value}}\u2069°م',
+        fahrenheit: '\u2066{{value}}\u2069°ف',
         metersPerSecond: '{{value}} م/ث',
         milesPerHour: '{{value}} ميل/س',
-        altitude: { msl: '{{height}} MSL', hae: '{{height}} HAE' },
+        altitude: {
+            msl: '\u200f\u200e{{height}} MSL',
+            hae: '\u200f\u200e{{height}} HAE',
+        },
         bearing: {
             true: '{{degrees}}° {{compassPoint}} حقيقي',
             magnetic: '{{degrees}}° {{compassPoint}} مغناطيسي',
@@ -462,6 +470,7 @@ export const ar: Translation = {
     gallery: {
         all: 'الكل',
         pendingWithCount: 'بانتظار المزامنة · {{total, number}}',
+        imported: 'المستوردة',
         search: 'البحث في الصور',
         clearSearch: 'محو البحث',
         closeSearch: 'إغلاق البحث',
@@ -522,7 +531,7 @@ export const ar: Translation = {
             imported:
                 'الصور المستوردة بلا ختم. تظهر الملاحظة هنا وفي التقارير فقط.',
         },
-        accuracy: 'الدقة {{accuracy}}',
+        accuracy: 'الدقة \u200e{{accuracy}}',
         copyCoordinates: 'نسخ الإحداثيات',
         coordinatesCopied: 'تم نسخ الإحداثيات',
         openInMaps: 'فتح في الخرائط',
@@ -1025,14 +1034,14 @@ export const ar: Translation = {
         missingTitle_many: '{{count, number}} صورة غير مضمّنة',
         missingTitle_other: '{{count, number}} صورة غير مضمّنة',
         missingMessage:
-            'مفقودة أو لم تُختم بعد، لذا أُدرجت التفاصيل فقط: {{names}}',
+            'مفقودة أو لم تُختم بعد، لذا أُدرجت التفاصيل فقط: \u2066{{names}}\u2069',
         changedTitle_zero: 'لم يتغير أي ملف بعد حفظه',
         changedTitle_one: 'تغيّر ملف واحد بعد حفظه',
         changedTitle_two: 'تغيّر ملفان بعد حفظهما',
         changedTitle_few: 'تغيّرت {{count, number}} ملفات بعد حفظها',
         changedTitle_many: 'تغيّر {{count, number}} ملفًا بعد حفظها',
         changedTitle_other: 'تغيّر {{count, number}} ملف بعد حفظها',
-        changedMessage: 'مضمّنة ومشار إليها في القائمة: {{names}}',
+        changedMessage: 'مضمّنة ومشار إليها في القائمة: \u2066{{names}}\u2069',
     },
     pdf: {
         defaultTitle: 'تقرير مصوّر',

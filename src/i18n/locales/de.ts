@@ -7,6 +7,7 @@ export const de: Translation = {
         back: 'Zurück',
         cancel: 'Abbrechen',
         close: 'Schließen',
+        dismissDialog: 'Dialog schließen',
         delete: 'Löschen',
         done: 'Fertig',
         edit: 'Bearbeiten',
@@ -14,6 +15,7 @@ export const de: Translation = {
         more: 'Weitere Optionen',
         ok: 'OK',
         openMenu: 'Menü öffnen',
+        closeMenu: 'Menü schließen',
         openSettings: 'Einstellungen öffnen',
         retry: 'Wiederholen',
         save: 'Speichern',
@@ -26,9 +28,9 @@ export const de: Translation = {
         photoCount_one: '{{count, number}} Foto',
         photoCount_other: '{{count, number}} Fotos',
         progress: '{{completed, number}} von {{total, number}}',
-        kilobytes: '{{size, number}} KB',
-        megabytes: '{{size, number}} MB',
-        gigabytes: '{{size, number}} GB',
+        kilobytes: '{{size, number}}\u00a0KB',
+        megabytes: '{{size, number}}\u00a0MB',
+        gigabytes: '{{size, number}}\u00a0GB',
         textTooLong: 'Zu lang. Möglich sind bis zu {{limit, number}} Zeichen.',
         actionFailed:
             'Das hat nicht geklappt. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
@@ -115,7 +117,7 @@ export const de: Translation = {
     },
     ads: {
         label: 'Anzeige',
-        banner: 'Trigpoint mit einem Einmalkauf unterstützen',
+        banner: 'Einmal kaufen, Trigpoint unterstützen',
         remove: 'Werbung entfernen',
         offerTitle: 'Trigpoint ohne Werbung',
         offerMessage:
@@ -270,7 +272,7 @@ export const de: Translation = {
         offlineMessage: 'Kamera und GPS funktionieren ohne Internet.',
         offlineScanMessage:
             'Kamera und GPS funktionieren ohne Internet. Sobald Sie wieder online sind, können Sie die Stempel mit einem Abgleich vervollständigen.',
-        storageLow: 'Wenig Speicher',
+        storageLow: 'Wenig Platz',
         storageLowMessage:
             'Auf diesem Gerät sind weniger als {{size}} frei. Geben Sie bald Speicher frei, um weiter fotografieren zu können.',
         storageFull: 'Speicher voll',
@@ -463,7 +465,8 @@ export const de: Translation = {
     },
     gallery: {
         all: 'Alle',
-        pendingWithCount: 'Abgleich offen · {{total, number}}',
+        pendingWithCount: 'Offen · {{total, number}}',
+        imported: 'Importiert',
         search: 'Fotos suchen',
         clearSearch: 'Suche löschen',
         closeSearch: 'Suche schließen',

@@ -7,6 +7,7 @@ export const es: Translation = {
         back: 'Atrás',
         cancel: 'Cancelar',
         close: 'Cerrar',
+        dismissDialog: 'Cerrar el diálogo',
         delete: 'Eliminar',
         done: 'Listo',
         edit: 'Editar',
@@ -14,6 +15,7 @@ export const es: Translation = {
         more: 'Más opciones',
         ok: 'Aceptar',
         openMenu: 'Abrir menú',
+        closeMenu: 'Cerrar menú',
         openSettings: 'Abrir configuración',
         retry: 'Reintentar',
         save: 'Guardar',
@@ -27,9 +29,9 @@ export const es: Translation = {
         photoCount_many: '{{count, number}} de fotos',
         photoCount_other: '{{count, number}} fotos',
         progress: '{{completed, number}} de {{total, number}}',
-        kilobytes: '{{size, number}} KB',
-        megabytes: '{{size, number}} MB',
-        gigabytes: '{{size, number}} GB',
+        kilobytes: '{{size, number}}\u00a0KB',
+        megabytes: '{{size, number}}\u00a0MB',
+        gigabytes: '{{size, number}}\u00a0GB',
         textTooLong:
             'Demasiado largo. El límite es de {{limit, number}} caracteres.',
         actionFailed:
@@ -478,6 +480,7 @@ export const es: Translation = {
     gallery: {
         all: 'Todas',
         pendingWithCount: 'Por sincronizar · {{total, number}}',
+        imported: 'Importadas',
         search: 'Buscar fotos',
         clearSearch: 'Borrar búsqueda',
         closeSearch: 'Cerrar búsqueda',

@@ -7,6 +7,7 @@ export const fr: Translation = {
         back: 'Retour',
         cancel: 'Annuler',
         close: 'Fermer',
+        dismissDialog: 'Fermer la boîte de dialogue',
         delete: 'Supprimer',
         done: 'Terminé',
         edit: 'Modifier',
@@ -14,6 +15,7 @@ export const fr: Translation = {
         more: 'Plus d’options',
         ok: 'OK',
         openMenu: 'Ouvrir le menu',
+        closeMenu: 'Fermer le menu',
         openSettings: 'Ouvrir les paramètres',
         retry: 'Réessayer',
         save: 'Enregistrer',
@@ -27,9 +29,9 @@ export const fr: Translation = {
         photoCount_many: '{{count, number}} de photos',
         photoCount_other: '{{count, number}} photos',
         progress: '{{completed, number}} sur {{total, number}}',
-        kilobytes: '{{size, number}} Ko',
-        megabytes: '{{size, number}} Mo',
-        gigabytes: '{{size, number}} Go',
+        kilobytes: '{{size, number}}\u00a0Ko',
+        megabytes: '{{size, number}}\u00a0Mo',
+        gigabytes: '{{size, number}}\u00a0Go',
         textTooLong:
             'Trop long. La limite est de {{limit, number}} caractères.',
         actionFailed:
@@ -478,6 +480,7 @@ export const fr: Translation = {
     gallery: {
         all: 'Toutes',
         pendingWithCount: 'À synchroniser · {{total, number}}',
+        imported: 'Importées',
         search: 'Rechercher des photos',
         clearSearch: 'Effacer la recherche',
         closeSearch: 'Fermer la recherche',

@@ -3,10 +3,11 @@ import type { Translation } from '../translation'
 export const ml: Translation = {
     common: {
         add: 'ചേർക്കുക',
-        allow: 'അനുവദിക്കുക',
+        allow: 'അനുവദിക്കൂ',
         back: 'മടങ്ങുക',
         cancel: 'റദ്ദാക്കുക',
         close: 'അടയ്ക്കുക',
+        dismissDialog: 'ഡയലോഗ് അടയ്ക്കുക',
         delete: 'ഇല്ലാതാക്കുക',
         done: 'പൂർത്തിയായി',
         edit: 'തിരുത്തുക',
@@ -14,6 +15,7 @@ export const ml: Translation = {
         more: 'കൂടുതൽ ഓപ്ഷനുകൾ',
         ok: 'ശരി',
         openMenu: 'മെനു തുറക്കുക',
+        closeMenu: 'മെനു അടയ്ക്കുക',
         openSettings: 'ക്രമീകരണം തുറക്കുക',
         retry: 'വീണ്ടും ശ്രമിക്കുക',
         save: 'സേവ്',
@@ -26,9 +28,9 @@ export const ml: Translation = {
         photoCount_one: '{{count, number}} ഫോട്ടോ',
         photoCount_other: '{{count, number}} ഫോട്ടോകൾ',
         progress: '{{completed, number}} / {{total, number}}',
-        kilobytes: '{{size, number}} KB',
-        megabytes: '{{size, number}} MB',
-        gigabytes: '{{size, number}} GB',
+        kilobytes: '{{size, number}}\u00a0KB',
+        megabytes: '{{size, number}}\u00a0MB',
+        gigabytes: '{{size, number}}\u00a0GB',
         textTooLong: 'നീളം കൂടുതലാണ്. പരമാവധി {{limit, number}} അക്ഷരങ്ങൾ.',
         actionFailed:
             'അത് ചെയ്യാനായില്ല. സ്റ്റോറേജിൽ ഇടമുണ്ടോ എന്ന് നോക്കി വീണ്ടും ശ്രമിക്കുക.',
@@ -77,7 +79,7 @@ export const ml: Translation = {
         silentShutter: 'നിശ്ശബ്ദ ഷട്ടർ',
         silentShutterHint: 'ചില രാജ്യങ്ങളിൽ വിൽക്കുന്ന ഫോണുകളിൽ ശബ്ദം എപ്പോഴും കേൾക്കും',
         filesSection: 'ഫോൾഡറുകളും ഫയൽ പേരുകളും',
-        directoryRule: 'ഫോൾഡറുകളായി തിരിക്കുക',
+        directoryRule: 'ഫോൾഡർ ക്രമം',
         directoryRules: {
             date: 'തീയതി പ്രകാരം',
             project: 'പ്രോജക്റ്റ് പ്രകാരം',
@@ -110,7 +112,7 @@ export const ml: Translation = {
     },
     ads: {
         label: 'പരസ്യം',
-        banner: 'ഒറ്റ പർച്ചേസിലൂടെ Trigpoint-നെ പിന്തുണയ്ക്കൂ',
+        banner: 'Trigpoint-നെ പിന്തുണയ്ക്കൂ',
         remove: 'പരസ്യം നീക്കുക',
         offerTitle: 'പരസ്യമില്ലാത്ത Trigpoint',
         offerMessage:
@@ -261,10 +263,10 @@ export const ml: Translation = {
         offlineMessage: 'ക്യാമറയും GPS-ഉം ഇന്റർനെറ്റില്ലാതെ പ്രവർത്തിക്കും.',
         offlineScanMessage:
             'ക്യാമറയും GPS-ഉം ഇന്റർനെറ്റില്ലാതെ പ്രവർത്തിക്കും. വീണ്ടും ഓൺലൈനാകുമ്പോൾ സ്റ്റാമ്പുകൾ പൂർത്തിയാക്കാൻ സിങ്ക് സ്കാൻ ചെയ്യുക.',
-        storageLow: 'സ്റ്റോറേജ് കുറവ്',
+        storageLow: 'ഇടം കുറവ്',
         storageLowMessage:
             'ഈ ഫോണിൽ {{size}}-ൽ താഴെ മാത്രമേ ഒഴിവുള്ളൂ. തുടർന്നും ഫോട്ടോ എടുക്കാൻ ഉടൻ ഇടമുണ്ടാക്കുക.',
-        storageFull: 'സ്റ്റോറേജ് നിറഞ്ഞു',
+        storageFull: 'ഇടമില്ല',
         storageFullMessage:
             'ഈ ഫോണിൽ {{size}}-ൽ താഴെ മാത്രമേ ഒഴിവുള്ളൂ. ഇടമുണ്ടാക്കാതെ ഫോട്ടോ എടുക്കാനാകില്ല.',
         freeSpace: 'ഇടമുണ്ടാക്കുക',
@@ -325,7 +327,7 @@ export const ml: Translation = {
         camera: { title: 'ക്യാമറ', purpose: 'ഫോട്ടോകൾ എടുക്കാൻ' },
         location: {
             title: 'ലൊക്കേഷൻ',
-            purpose: 'കോർഡിനേറ്റുകളും ഉയരവും സ്റ്റാമ്പ് ചെയ്യാൻ',
+            purpose: 'സ്ഥാനവും ഉയരവും സ്റ്റാമ്പ് ചെയ്യാൻ',
         },
         notifications: {
             title: 'അറിയിപ്പുകൾ',
@@ -356,8 +358,8 @@ export const ml: Translation = {
         feet: '{{value}} അടി',
         celsius: '{{value}}°C',
         fahrenheit: '{{value}}°F',
-        metersPerSecond: '{{value}} മീ/സെ',
-        milesPerHour: '{{value}} mph',
+        metersPerSecond: '{{value}}\u00a0മീ/സെ',
+        milesPerHour: '{{value}}\u00a0mph',
         altitude: { msl: '{{height}} MSL', hae: '{{height}} HAE' },
         bearing: {
             true: '{{degrees}}° {{compassPoint}} (യഥാർത്ഥം)',
@@ -443,7 +445,7 @@ export const ml: Translation = {
             'പുതിയ ഫോട്ടോകളിലും അവയുടെ എക്സ്പോർട്ടുകളിലും എടുത്ത സ്ഥലം കാണിക്കില്ല.',
     },
     photoGrid: {
-        select: 'ഫോട്ടോകൾ തിരഞ്ഞെടുക്കുക',
+        select: 'തിരഞ്ഞെടുക്കുക',
         selectedCount_one: '{{count, number}} തിരഞ്ഞെടുത്തു',
         selectedCount_other: '{{count, number}} തിരഞ്ഞെടുത്തു',
         endSelection: 'തിരഞ്ഞെടുത്തത് റദ്ദാക്കുക',
@@ -455,6 +457,7 @@ export const ml: Translation = {
     gallery: {
         all: 'എല്ലാം',
         pendingWithCount: 'സിങ്ക് ബാക്കി · {{total, number}}',
+        imported: 'ഇമ്പോർട്ട്',
         search: 'ഫോട്ടോകൾ തിരയുക',
         clearSearch: 'തിരയൽ മായ്ക്കുക',
         closeSearch: 'തിരയൽ അടയ്ക്കുക',
@@ -547,7 +550,7 @@ export const ml: Translation = {
         unknownMessage: 'ഇത് ശാശ്വതമായി ഇല്ലാതാക്കിയിരിക്കാം.',
     },
     syncScan: {
-        waiting: 'കാത്തിരിക്കുന്നു',
+        waiting: 'ബാക്കി',
         done: 'പൂർത്തിയായി',
         failed: 'പരാജയം',
         start_one: '{{count, number}} ഫോട്ടോ സ്കാൻ ചെയ്യുക',
@@ -757,11 +760,11 @@ export const ml: Translation = {
         project: 'പ്രോജക്റ്റ്',
         filters: {
             today: 'ഇന്ന്',
-            last1: 'കഴിഞ്ഞ 1 ദിവസം',
-            last7: 'കഴിഞ്ഞ 7 ദിവസം',
-            last30: 'കഴിഞ്ഞ 1 മാസം',
-            range: 'മറ്റൊരു കാലയളവ്',
-            manual: 'നേരിട്ട് തിരഞ്ഞെടുക്കുക',
+            last1: '24 മണിക്കൂർ',
+            last7: '7 ദിവസം',
+            last30: '1 മാസം',
+            range: 'കാലയളവ്',
+            manual: 'തിരഞ്ഞെടുത്തവ',
         },
         from: 'തുടക്കം',
         to: 'അവസാനം',
@@ -795,7 +798,7 @@ export const ml: Translation = {
         pendingSync_one: '{{count, number}} ഫോട്ടോ ഇനിയും സിങ്ക് ചെയ്യാനുണ്ട്',
         pendingSync_other: '{{count, number}} ഫോട്ടോകൾ ഇനിയും സിങ്ക് ചെയ്യാനുണ്ട്',
         estimatedSize: 'ഏകദേശം {{size}}',
-        export: 'PDF എക്സ്പോർട്ട്',
+        export: 'PDF ആക്കുക',
         exporting: 'PDF തയ്യാറാക്കുന്നു',
         failedTitle: 'PDF തയ്യാറാക്കാനായില്ല',
         failedMessage:
@@ -967,7 +970,7 @@ export const ml: Translation = {
         },
         unchanged: {
             title: 'സേവ് ചെയ്ത ശേഷം മാറ്റമില്ല',
-            description: 'ഇപ്പോൾ പരിശോധിച്ചു',
+            description: 'പരിശോധിച്ചു',
         },
         changed: {
             title: 'സേവ് ചെയ്ത ശേഷം മാറ്റം വന്നു',

@@ -7,6 +7,7 @@ export const ru: Translation = {
         back: 'Назад',
         cancel: 'Отмена',
         close: 'Закрыть',
+        dismissDialog: 'Закрыть окно',
         delete: 'Удалить',
         done: 'Готово',
         edit: 'Изменить',
@@ -14,6 +15,7 @@ export const ru: Translation = {
         more: 'Ещё',
         ok: 'ОК',
         openMenu: 'Открыть меню',
+        closeMenu: 'Закрыть меню',
         openSettings: 'Открыть настройки',
         retry: 'Повторить',
         save: 'Сохранить',
@@ -28,9 +30,9 @@ export const ru: Translation = {
         photoCount_many: '{{count, number}} фото',
         photoCount_other: '{{count, number}} фото',
         progress: '{{completed, number}} из {{total, number}}',
-        kilobytes: '{{size, number}} КБ',
-        megabytes: '{{size, number}} МБ',
-        gigabytes: '{{size, number}} ГБ',
+        kilobytes: '{{size, number}}\u00a0КБ',
+        megabytes: '{{size, number}}\u00a0МБ',
+        gigabytes: '{{size, number}}\u00a0ГБ',
         textTooLong:
             'Слишком длинный текст. Максимум символов: {{limit, number}}.',
         actionFailed:
@@ -479,7 +481,8 @@ export const ru: Translation = {
     },
     gallery: {
         all: 'Все',
-        pendingWithCount: 'Ждут синхронизации · {{total, number}}',
+        pendingWithCount: 'В очереди · {{total, number}}',
+        imported: 'Импорт',
         search: 'Поиск фото',
         clearSearch: 'Очистить поиск',
         closeSearch: 'Закрыть поиск',

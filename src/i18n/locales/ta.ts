@@ -7,6 +7,7 @@ export const ta: Translation = {
         back: 'பின்செல்',
         cancel: 'ரத்துசெய்',
         close: 'மூடு',
+        dismissDialog: 'சாளரத்தை மூடு',
         delete: 'நீக்கு',
         done: 'முடிந்தது',
         edit: 'திருத்து',
@@ -14,6 +15,7 @@ export const ta: Translation = {
         more: 'கூடுதல் விருப்பங்கள்',
         ok: 'சரி',
         openMenu: 'மெனுவைத் திற',
+        closeMenu: 'மெனுவை மூடு',
         openSettings: 'அமைப்புகளைத் திற',
         retry: 'மீண்டும் முயல்க',
         save: 'சேமி',
@@ -26,9 +28,9 @@ export const ta: Translation = {
         photoCount_one: '{{count, number}} படம்',
         photoCount_other: '{{count, number}} படங்கள்',
         progress: '{{completed, number}} / {{total, number}}',
-        kilobytes: '{{size, number}} KB',
-        megabytes: '{{size, number}} MB',
-        gigabytes: '{{size, number}} GB',
+        kilobytes: '{{size, number}}\u00a0KB',
+        megabytes: '{{size, number}}\u00a0MB',
+        gigabytes: '{{size, number}}\u00a0GB',
         textTooLong: 'மிக நீளமாக உள்ளது. வரம்பு {{limit, number}} எழுத்துகள்.',
         actionFailed:
             'இதைச் செய்ய முடியவில்லை. காலி இடத்தைச் சரிபார்த்து மீண்டும் முயலவும்.',
@@ -42,7 +44,7 @@ export const ta: Translation = {
         reports: 'அறிக்கைகள்',
         projects: 'திட்டங்கள்',
         notes: 'குறிப்புகள்',
-        templates: 'டெம்ப்ளேட்கள்',
+        templates: 'மாதிரிகள்',
         syncScan: 'ஒத்திசைவு',
         reminders: 'நினைவூட்டல்கள்',
         recycleBin: 'குப்பைத்தொட்டி',
@@ -112,7 +114,7 @@ export const ta: Translation = {
     },
     ads: {
         label: 'விளம்பரம்',
-        banner: 'ஒருமுறை வாங்கி Trigpoint-ஐ ஆதரியுங்கள்',
+        banner: 'Trigpoint-ஐ ஆதரியுங்கள்',
         remove: 'விளம்பரங்களை அகற்று',
         offerTitle: 'விளம்பரமில்லா Trigpoint',
         offerMessage:
@@ -145,10 +147,10 @@ export const ta: Translation = {
         outgoingSection: 'மொபைலை விட்டு வெளியே செல்பவை',
         mapTitle: 'வரைபடத்திற்காக ஆயத்தொலைவுகள்',
         mapMessage:
-            'கேமராவோ டெம்ப்ளேட்களோ திறந்திருக்கும்போதும் ஒத்திசைவின்போதும் உங்கள் ஆயத்தொலைவுகளையும் IP முகவரியையும் Mapbox பெறும். புதிய படங்களுக்கு இதை நிறுத்த, டெம்ப்ளேட்களில் “வரைபடம்” என்பதை முடக்கவும்.',
+            'கேமராவோ மாதிரிகளோ திறந்திருக்கும்போதும் ஒத்திசைவின்போதும் உங்கள் ஆயத்தொலைவுகளையும் IP முகவரியையும் Mapbox பெறும். புதிய படங்களுக்கு இதை நிறுத்த, மாதிரிகளில் “வரைபடம்” என்பதை முடக்கவும்.',
         lookupTitle: 'முகவரி, வானிலைக்காக ஆயத்தொலைவுகள்',
         lookupMessage:
-            'இவற்றை வழங்கும் சேவைகள் உங்கள் ஆயத்தொலைவுகளைப் பெறும். புதிய படங்களுக்கு இதை நிறுத்த, டெம்ப்ளேட்களில் “இருப்பிடம்” என்பதை முடக்கவும்.',
+            'இவற்றை வழங்கும் சேவைகள் உங்கள் ஆயத்தொலைவுகளைப் பெறும். புதிய படங்களுக்கு இதை நிறுத்த, மாதிரிகளில் “இருப்பிடம்” என்பதை முடக்கவும்.',
         sharingTitle: 'நீங்கள் பகிர்பவை',
         sharingMessage:
             'படங்கள், அறிக்கைகள், கேலரி நகல்கள், பேக்கப்கள் ஆகியவை நீங்கள் அனுப்பும் இடத்திற்குச் செல்லும். “இருப்பிடம்” முடக்கப்பட்டிருந்தால் தவிர, படங்களிலும் அறிக்கைகளிலும் இருப்பிடம் இடம்பெறும். பேக்கப்களில் அது எப்போதும் இருக்கும்.',
@@ -223,7 +225,7 @@ export const ta: Translation = {
         openGallery: 'கேலரியைத் திற',
         useFrontCamera: 'முன்பக்க கேமராவுக்கு மாறு',
         useBackCamera: 'பின்பக்க கேமராவுக்கு மாறு',
-        template: 'டெம்ப்ளேட்',
+        template: 'மாதிரி',
         showGrid: 'கட்டத்தைக் காட்டு',
         hideGrid: 'கட்டத்தை மறை',
         currentProject: 'திட்டம்: {{name}}',
@@ -263,10 +265,10 @@ export const ta: Translation = {
         offlineMessage: 'கேமராவும் GPS-உம் இணையம் இல்லாமலே இயங்கும்.',
         offlineScanMessage:
             'கேமராவும் GPS-உம் இணையம் இல்லாமலே இயங்கும். இணையம் கிடைத்ததும் முத்திரைகளை நிறைவுசெய்ய ஒத்திசைக்கவும்.',
-        storageLow: 'சேமிப்பிடம் குறைவு',
+        storageLow: 'இடம் குறைவு',
         storageLowMessage:
             'இந்த மொபைலில் காலி இடம் {{size}}-க்கும் குறைவு. தொடர்ந்து படமெடுக்க, விரைவில் இடத்தைக் காலியாக்கவும்.',
-        storageFull: 'சேமிப்பிடம் நிரம்பியது',
+        storageFull: 'இடமில்லை',
         storageFullMessage:
             'இந்த மொபைலில் காலி இடம் {{size}}-க்கும் குறைவு. இடத்தைக் காலியாக்கும் வரை படமெடுக்க முடியாது.',
         freeSpace: 'இடத்தைக் காலியாக்கு',
@@ -326,7 +328,7 @@ export const ta: Translation = {
         camera: { title: 'கேமரா', purpose: 'படங்கள் எடுக்க' },
         location: {
             title: 'இருப்பிடம்',
-            purpose: 'ஆயத்தொலைவுகளையும் உயரத்தையும் முத்திரையிட',
+            purpose: 'இடம், உயரத்தை முத்திரையிட',
         },
         notifications: { title: 'அறிவிப்புகள்', purpose: 'படத்தை அனுப்ப நினைவூட்ட' },
         photoLibrary: {
@@ -354,8 +356,8 @@ export const ta: Translation = {
         feet: '{{value}} அடி',
         celsius: '{{value}}°C',
         fahrenheit: '{{value}}°F',
-        metersPerSecond: '{{value}} மீ/வி',
-        milesPerHour: '{{value}} mph',
+        metersPerSecond: '{{value}}\u00a0மீ/வி',
+        milesPerHour: '{{value}}\u00a0mph',
         altitude: { msl: '{{height}} MSL', hae: '{{height}} HAE' },
         bearing: {
             true: '{{degrees}}° {{compassPoint}} (உண்மை)',
@@ -452,7 +454,8 @@ export const ta: Translation = {
     },
     gallery: {
         all: 'எல்லாம்',
-        pendingWithCount: 'ஒத்திசைவு நிலுவை · {{total, number}}',
+        pendingWithCount: 'நிலுவை · {{total, number}}',
+        imported: 'இறக்குமதி',
         search: 'படங்களைத் தேடு',
         clearSearch: 'தேடலை அழி',
         closeSearch: 'தேடலை மூடு',
@@ -525,7 +528,7 @@ export const ta: Translation = {
         assignedDate: 'நீங்கள் அமைத்த தேதி',
         directory: 'ஃபோல்டர்',
         fileName: 'ஃபைல் பெயர்',
-        template: 'டெம்ப்ளேட்',
+        template: 'மாதிரி',
         original: 'அசல்',
         viewOriginal: 'அசலைப் பார்',
         shareOriginal: 'அசலைப் பகிர்',
@@ -632,7 +635,7 @@ export const ta: Translation = {
         purged_other: '{{count, number}} படங்கள் நிரந்தரமாக நீக்கப்பட்டன',
     },
     projects: {
-        none: 'திட்டம் இல்லை',
+        none: 'திட்டமில்லை',
         create: 'புதிய திட்டம்',
         name: 'திட்டப் பெயர்',
         nameRequired: 'பெயரை உள்ளிடவும்',
@@ -794,8 +797,8 @@ export const ta: Translation = {
         dateAssigned: '{{date}} தேதிக்கு நகர்த்தப்பட்டது',
         dateCleared: 'அமைத்த தேதி அழிக்கப்பட்டது',
         undatedHint: 'தேதி இல்லாத படத்திற்குத் தேதி அமைக்க, அதை அழுத்திப் பிடிக்கவும்.',
-        pendingSync_one: '{{count, number}} படம் இன்னும் ஒத்திசைக்கப்படவில்லை',
-        pendingSync_other: '{{count, number}} படங்கள் இன்னும் ஒத்திசைக்கப்படவில்லை',
+        pendingSync_one: '{{count, number}} படம் ஒத்திசைவு நிலுவையில் உள்ளது',
+        pendingSync_other: '{{count, number}} படங்கள் ஒத்திசைவு நிலுவையில் உள்ளன',
         estimatedSize: 'சுமார் {{size}}',
         export: 'PDF ஏற்றுமதி',
         exporting: 'PDF உருவாகிறது',
@@ -970,7 +973,7 @@ export const ta: Translation = {
         },
         unchanged: {
             title: 'சேமித்த பிறகு மாறவில்லை',
-            description: 'இப்போது சரிபார்க்கப்பட்டது',
+            description: 'சரிபார்த்தது',
         },
         changed: {
             title: 'சேமித்த பிறகு மாறியுள்ளது',
