@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import {
-    ActivityIndicator,
-    Icon,
-    Text,
-    TouchableRipple,
-} from 'react-native-paper'
+import { ActivityIndicator, Icon, TouchableRipple } from 'react-native-paper'
 import { CARD_RADIUS, MIN_TOUCH_SIZE, useAppTheme } from '../theme/theme'
+import { IconLabel } from './IconLabel'
 import type { IconName } from './iconName'
 
 interface ActionBarProps {
     readonly children: ReactNode
 }
 
-/** A row of equally wide `ActionBarItem`s. */
+/** A row of `ActionBarItem`s, in which a longer label gets more width. */
 export function ActionBar({ children }: ActionBarProps): ReactNode {
     return (
         <View role="toolbar" style={styles.bar}>
@@ -58,13 +54,7 @@ export function ActionBarItem({
                 ) : (
                     <Icon source={icon} size={24} color={color} />
                 )}
-                <Text
-                    variant="labelMedium"
-                    maxFontSizeMultiplier={1.3}
-                    style={[styles.label, { color }]}
-                >
-                    {label}
-                </Text>
+                <IconLabel color={color}>{label}</IconLabel>
             </View>
         </TouchableRipple>
     )
@@ -72,12 +62,17 @@ export function ActionBarItem({
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row' },
-    item: { flex: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: CARD_RADIUS },
+    item: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: MIN_TOUCH_SIZE,
+        minHeight: MIN_TOUCH_SIZE,
+        borderRadius: CARD_RADIUS,
+    },
     content: {
         alignItems: 'center',
         gap: 2,
         paddingHorizontal: 2,
         paddingVertical: 8,
     },
-    label: { maxWidth: '100%', textAlign: 'center' },
 })

@@ -48,20 +48,22 @@ export function AdSlot(): ReactNode {
                 >
                     {t('ads.label')}
                 </Text>
-                <Text
-                    variant="bodySmall"
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    style={[styles.message, { color: colors.onSurfaceVariant }]}
-                >
-                    {t('ads.banner')}
-                </Text>
-                <Text
-                    variant="titleSmall"
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    style={[styles.action, { color: colors.primary }]}
-                >
-                    {t('ads.remove')}
-                </Text>
+                <View style={styles.message}>
+                    <Text
+                        variant="titleSmall"
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        style={{ color: colors.primary }}
+                    >
+                        {t('ads.remove')}
+                    </Text>
+                    <Text
+                        variant="bodySmall"
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        style={{ color: colors.onSurfaceVariant }}
+                    >
+                        {t('ads.banner')}
+                    </Text>
+                </View>
             </View>
         </TouchableRipple>
     )
@@ -79,5 +81,4 @@ const styles = StyleSheet.create({
     },
     badge: { paddingHorizontal: 6, borderRadius: 4, borderWidth: 1 },
     message: { flex: 1 },
-    action: { maxWidth: '40%', textAlign: 'center' },
 })

@@ -6,9 +6,10 @@ import BottomSheet, {
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import { Portal, Text } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SCREEN_MARGIN, useAppTheme } from '../theme/theme'
+import { ModalPortal } from './ModalPortal'
 import { useBackHandler } from './useBackHandler'
 
 interface AppBottomSheetProps {
@@ -57,7 +58,7 @@ export function AppBottomSheet({
     }, [])
 
     return (
-        <Portal>
+        <ModalPortal>
             <View
                 role="dialog"
                 aria-modal
@@ -104,7 +105,7 @@ export function AppBottomSheet({
                     </BottomSheetScrollView>
                 </BottomSheet>
             </View>
-        </Portal>
+        </ModalPortal>
     )
 }
 
@@ -117,6 +118,10 @@ const styles = StyleSheet.create({
         borderRadius: 2,
         marginVertical: 12,
     },
-    title: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+    title: {
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingBottom: 12,
+        writingDirection: 'auto',
+    },
     padded: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
 })

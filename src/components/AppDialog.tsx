@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import {
     KeyboardAvoidingView,
     ScrollView,
     StyleSheet,
     View,
 } from 'react-native'
-import { Dialog, Portal, Text } from 'react-native-paper'
+import { Modal, Text } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
+import { ModalPortal } from './ModalPortal'
 
 interface AppDialogProps {
     readonly title: string
@@ -18,7 +20,7 @@ interface AppDialogProps {
     readonly children?: ReactNode
 }
 
-/** A dialog that is open while mounted and stays above the keyboard. */
+/** A dialog that is open while mounted and stays above the keyboard. Paper's `Dialog` labels its backdrop in English. */
 export function AppDialog({
     title,
     message,
@@ -26,17 +28,22 @@ export function AppDialog({
     onDismiss,
     children,
 }: AppDialogProps): ReactNode {
+    const { t } = useTranslation()
     const { colors } = useAppTheme()
 
     return (
-        <Portal>
+        <ModalPortal>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <View style={styles.fill}>
-                    <Dialog
+                    <Modal
                         visible
                         dismissable={onDismiss !== undefined}
                         dismissableBackButton={onDismiss !== undefined}
-                        style={styles.dialog}
+                        overlayAccessibilityLabel={t('common.dismissDialog')}
+                        contentContainerStyle={[
+                            styles.dialog,
+                            { backgroundColor: colors.surfaceContainerHigh },
+                        ]}
                         onDismiss={onDismiss}
                     >
                         <View role="dialog" style={styles.body}>
@@ -44,15 +51,20 @@ export function AppDialog({
                                 keyboardShouldPersistTaps="handled"
                                 contentContainerStyle={styles.content}
                             >
-                                <Text role="heading" variant="titleLarge">
+                                <Text
+                                    role="heading"
+                                    variant="titleLarge"
+                                    style={styles.text}
+                                >
                                     {title}
                                 </Text>
                                 {message !== undefined && (
                                     <Text
                                         variant="bodyMedium"
-                                        style={{
-                                            color: colors.onSurfaceVariant,
-                                        }}
+                                        style={[
+                                            styles.text,
+                                            { color: colors.onSurfaceVariant },
+                                        ]}
                                     >
                                         {message}
                                     </Text>
@@ -61,19 +73,20 @@ export function AppDialog({
                             </ScrollView>
                             <View style={styles.actions}>{actions}</View>
                         </View>
-                    </Dialog>
+                    </Modal>
                 </View>
             </KeyboardAvoidingView>
-        </Portal>
+        </ModalPortal>
     )
 }
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     // On iOS, Paper applies maxHeight to an inner view, so less than 100% would clip the content.
-    dialog: { maxHeight: '100%', flexShrink: 1, marginVertical: 24 },
-    body: { flexShrink: 1 },
+    dialog: { maxHeight: '100%', flexShrink: 1, margin: 24, borderRadius: 28 },
+    body: { flexShrink: 1, marginTop: 24 },
     content: { gap: 16, paddingHorizontal: 24 },
+    text: { writingDirection: 'auto' },
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -55,7 +55,9 @@ export function ListRow({
                 leading
             )}
             <View style={styles.fill}>
-                <Text variant="bodyLarge">{title}</Text>
+                <Text variant="bodyLarge" style={styles.title}>
+                    {title}
+                </Text>
                 {description ? (
                     <Text
                         variant="bodySmall"
@@ -76,7 +78,7 @@ export function ListRow({
                     role={role}
                     aria-checked={isChecked}
                     disabled={disabled}
-                    style={styles.fill}
+                    style={styles.body}
                     onPress={() => {
                         onPress()
                     }}
@@ -84,7 +86,7 @@ export function ListRow({
                     {content}
                 </TouchableRipple>
             ) : (
-                <View accessible style={styles.fill}>
+                <View accessible style={styles.body}>
                     {content}
                 </View>
             )}
@@ -146,7 +148,14 @@ export function RadioRow(
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+    },
+    // An action that needs more than the remaining width moves below the text.
+    body: { flexGrow: 1, flexBasis: '62%' },
     fill: { flex: 1 },
     content: {
         flexDirection: 'row',
@@ -156,7 +165,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: 16,
         paddingVertical: 8,
     },
+    // A note or a name can have another direction than the interface.
+    title: { writingDirection: 'auto' },
     beforeAction: { paddingEnd: 8 },
-    action: { maxWidth: '45%', paddingEnd: 8, paddingVertical: 4 },
+    action: { maxWidth: '100%', paddingEnd: 8, paddingVertical: 4 },
     disabled: { opacity: 0.45 },
 })

@@ -45,7 +45,10 @@ export function Notice({
             <Icon source={icon} size={24} color={color} />
             <View accessible aria-live="polite" style={styles.text}>
                 {title !== undefined && (
-                    <Text variant="titleSmall" style={{ color }}>
+                    <Text
+                        variant="titleSmall"
+                        style={[styles.title, { color }]}
+                    >
                         {title}
                     </Text>
                 )}
@@ -99,6 +102,7 @@ const styles = StyleSheet.create({
         paddingEnd: 8,
         paddingVertical: 10,
     },
+    title: { writingDirection: 'auto' },
     action: {
         minHeight: MIN_TOUCH_SIZE,
         maxWidth: '100%',

@@ -46,7 +46,10 @@ export function ProgressIndicator({
                     progress={fraction}
                     indeterminate={totalCount === 0}
                     aria-label={text}
-                    style={styles.bar}
+                    style={[
+                        styles.bar,
+                        { backgroundColor: colors.outlineVariant },
+                    ]}
                 />
             </View>
             <Text

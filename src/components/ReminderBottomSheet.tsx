@@ -20,6 +20,7 @@ import { ReminderPermissionNotice } from './reminders/ReminderPermissionNotice'
 import { ReminderTimeFields } from './reminders/ReminderTimeFields'
 import { SoundBottomSheet } from './reminders/SoundBottomSheet'
 import { useReminderTimeFormatter } from './reminders/useReminderTimeFormatter'
+import { useAnnouncement } from './useAnnouncement'
 import { useDisclosure } from './useDisclosure'
 
 interface ReminderBottomSheetProps {
@@ -27,8 +28,11 @@ interface ReminderBottomSheetProps {
     readonly onClose: () => void
 }
 
-function getRejectionText({ code }: ReminderError, t: TFunction): string {
-    return code === 'past_time'
+function formatSaveError(error: unknown, t: TFunction): string {
+    if (!(error instanceof ReminderError)) {
+        return t('common.actionFailed')
+    }
+    return error.code === 'past_time'
         ? t('reminders.pastTime')
         : t('reminders.limitReached', { limit: MAX_REMINDER_COUNT })
 }
@@ -46,7 +50,9 @@ export function ReminderBottomSheet({
     const [time, setTime] = useState(() => getPresetTime('in1Hour', new Date()))
     const [soundId, setSoundId] = useState(useSettings().defaultSoundId)
     const [isSaving, setIsSaving] = useState(false)
-    const [errorText, setErrorText] = useState<string | null>(null)
+    const [saveError, setSaveError] = useState<unknown>(null)
+    const errorText = saveError === null ? null : formatSaveError(saveError, t)
+    useAnnouncement(errorText)
 
     function saveReminder(): void {
         const { fireAt } = time
@@ -66,11 +72,9 @@ export function ReminderBottomSheet({
             },
             (error: unknown) => {
                 setIsSaving(false)
-                if (error instanceof ReminderError) {
-                    setErrorText(getRejectionText(error, t))
-                } else {
+                setSaveError(error)
+                if (!(error instanceof ReminderError)) {
                     dependencies.logger.logError(error)
-                    setErrorText(t('common.actionFailed'))
                 }
             },
         )
@@ -95,7 +99,7 @@ export function ReminderBottomSheet({
                 disabled={!canNotify}
                 onChange={(nextTime) => {
                     setTime(nextTime)
-                    setErrorText(null)
+                    setSaveError(null)
                 }}
             />
             <NavigationRow

@@ -21,7 +21,7 @@ export function ScreenHeader({
     title,
     leading,
     isContextual,
-    isCompact,
+    isCompact = false,
     children,
 }: ScreenHeaderProps): ReactNode {
     const { colors } = useAppTheme()
@@ -29,6 +29,8 @@ export function ScreenHeader({
     const backgroundColor = isContextual
         ? colors.secondaryContainer
         : colors.background
+    // A single word shrinks to fit, because wrapping would split it.
+    const canWrap = isCompact || title.includes(' ')
 
     return (
         <View style={{ backgroundColor, paddingTop: insets.top }}>
@@ -37,7 +39,8 @@ export function ScreenHeader({
                 <Text
                     role="heading"
                     variant={isCompact ? 'titleMedium' : 'headlineSmall'}
-                    numberOfLines={2}
+                    numberOfLines={canWrap ? 2 : 1}
+                    adjustsFontSizeToFit={!canWrap}
                     maxFontSizeMultiplier={1.3}
                     style={styles.title}
                 >

@@ -11,7 +11,7 @@ interface SegmentedControlProps<Value> {
     readonly onSelect: (value: Value) => void
 }
 
-/** A single-choice control whose labels wrap. Paper's `SegmentedButtons` truncates them. */
+/** A single-choice control whose labels and segments wrap. Paper's `SegmentedButtons` truncates labels. */
 export function SegmentedControl<Value extends string | number>({
     accessibilityLabel,
     values,
@@ -27,7 +27,8 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={accessibilityLabel}
             style={[styles.group, { borderColor: colors.outline }]}
         >
-            {values.map((value, index) => {
+            {values.map((value) => {
+                const label = getLabel(value)
                 const isSelected = value === selectedValue
                 return (
                     <TouchableRipple
@@ -36,10 +37,8 @@ export function SegmentedControl<Value extends string | number>({
                         aria-checked={isSelected}
                         style={[
                             styles.segment,
-                            index > 0 && {
-                                borderStartWidth: 1,
-                                borderColor: colors.outline,
-                            },
+                            label.includes(' ') && styles.multiWordSegment,
+                            { borderColor: colors.outline },
                             isSelected && {
                                 backgroundColor: colors.secondaryContainer,
                             },
@@ -49,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
                         }}
                     >
                         <Text
-                            variant="labelLarge"
+                            variant={isSelected ? 'titleSmall' : 'labelLarge'}
                             style={[
                                 styles.label,
                                 isSelected && {
@@ -57,7 +56,7 @@ export function SegmentedControl<Value extends string | number>({
                                 },
                             ]}
                         >
-                            {getLabel(value)}
+                            {label}
                         </Text>
                     </TouchableRipple>
                 )
@@ -69,6 +68,7 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
     group: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         borderRadius: 23,
         borderWidth: 1,
         overflow: 'hidden',
@@ -77,10 +77,16 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         flexShrink: 1,
         minWidth: 56,
-        minHeight: 44,
+        minHeight: 45,
         justifyContent: 'center',
         paddingHorizontal: 8,
         paddingVertical: 4,
+        // The negative margins put the outer dividers under the group's border.
+        borderStartWidth: 1,
+        borderTopWidth: 1,
+        marginStart: -1,
+        marginTop: -1,
     },
+    multiWordSegment: { flexBasis: '27%' },
     label: { textAlign: 'center' },
 })

@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { Text, TextInput, type TextInputProps } from 'react-native-paper'
 import { countGraphemes, exceedsGraphemeLimit } from '../domain/text'
 import { useAppTheme } from '../theme/theme'
+import { useAnnouncement } from './useAnnouncement'
 
-interface TextFieldProps extends Omit<
-    TextInputProps,
-    'error' | 'label' | 'render' | 'theme' | 'ref'
+interface TextFieldProps extends Readonly<
+    Omit<
+        TextInputProps,
+        'error' | 'label' | 'render' | 'theme' | 'ref' | 'onFocus' | 'onBlur'
+    >
 > {
     readonly label: string
     readonly value: string
@@ -35,6 +38,7 @@ export function TextField({
     const { t } = useTranslation()
     const { colors } = useAppTheme()
 
+    const [isFocused, setIsFocused] = useState(false)
     // Inside a Portal, `value` arrives one render after the keystroke. Passing that stale text to the
     // native input would move the cursor and break IME composition, so the input reads local state.
     const [inputText, setInputText] = useState(value)
@@ -49,6 +53,7 @@ export function TextField({
     const error = isTooLong
         ? t('common.textTooLong', { limit: maxGraphemeCount })
         : errorText
+    useAnnouncement(error)
     const supportingText = error ?? helperText
     const color = error ? colors.error : colors.onSurfaceVariant
     const backgroundColor = {
@@ -59,15 +64,37 @@ export function TextField({
 
     return (
         <View>
+            {/* Paper's own label clips the vowel signs of Indic scripts and enlarged text. */}
+            <Text
+                aria-hidden
+                variant="labelMedium"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.5}
+                style={[
+                    styles.label,
+                    {
+                        backgroundColor,
+                        color: isFocused && !error ? colors.primary : color,
+                    },
+                ]}
+            >
+                {label}
+            </Text>
             <TextInput
                 {...inputProps}
                 mode="outlined"
-                label={label}
                 accessibilityLabel={label}
                 value={inputText}
                 onChangeText={(text) => {
                     setInputText(text)
                     onChangeText?.(text)
+                }}
+                onFocus={() => {
+                    setIsFocused(true)
+                }}
+                onBlur={() => {
+                    setIsFocused(false)
                 }}
                 error={Boolean(error)}
                 contentStyle={[
@@ -86,7 +113,7 @@ export function TextField({
                 <View style={styles.supportingRow}>
                     <Text
                         variant="bodySmall"
-                        aria-live="polite"
+
                         style={[styles.supportingText, { color }]}
                     >
                         {supportingText}
@@ -103,6 +130,16 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+    label: {
+        zIndex: 1,
+        alignSelf: 'flex-start',
+        maxWidth: '90%',
+        marginTop: -8,
+        marginStart: 12,
+        paddingHorizontal: 4,
+        pointerEvents: 'none',
+        transform: [{ translateY: '50%' }],
+    },
     outline: { borderRadius: 8 },
     // A margin, unlike padding, keeps scrolled text clear of the floating label.
     multiline: { paddingTop: 0, paddingBottom: 0, marginVertical: 14 },

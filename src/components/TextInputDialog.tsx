@@ -38,22 +38,29 @@ export function TextInputDialog({
     const { t } = useTranslation()
     const { logger } = useDependencies()
     const [text, setText] = useState(initialText)
-    const [errorText, setErrorText] = useState<string | null>(null)
-    const [isSaving, setIsSaving] = useState(false)
+    const [status, setStatus] = useState<
+        'editing' | 'invalid' | 'saving' | 'failed'
+    >('editing')
     const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
     const isTooLong = exceedsGraphemeLimit(text, maxGraphemeCount ?? Infinity)
+    const isSaving = status === 'saving'
+    const validationError = validateText?.(text.trim()) ?? null
+    const errorText = {
+        editing: null,
+        invalid: validationError,
+        saving: null,
+        failed: t('common.actionFailed'),
+    }[status]
 
     function saveText(): void {
-        const validationError = validateText?.(text.trim()) ?? null
-        setErrorText(validationError)
         if (validationError !== null || isTooLong) {
+            setStatus('invalid')
             return
         }
-        setIsSaving(true)
+        setStatus('saving')
         onSave(text.trim()).then(onClose, (error: unknown) => {
             logger.logError(error)
-            setErrorText(t('common.actionFailed'))
-            setIsSaving(false)
+            setStatus('failed')
         })
     }
 
@@ -109,7 +116,9 @@ export function TextInputDialog({
                 errorText={errorText}
                 onChangeText={(nextText) => {
                     setText(nextText)
-                    setErrorText(null)
+                    setStatus((current) =>
+                        current === 'saving' ? current : 'editing',
+                    )
                 }}
                 onSubmitEditing={fieldProps.multiline ? undefined : saveText}
             />

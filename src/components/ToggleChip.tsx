@@ -63,6 +63,6 @@ export function ChipGroup({ children }: ChipGroupProps): ReactNode {
 
 const styles = StyleSheet.create({
     chip: { maxWidth: '100%' },
-    label: { flexShrink: 1, marginVertical: 7 },
+    label: { flexShrink: 1, marginVertical: 7, writingDirection: 'auto' },
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 })

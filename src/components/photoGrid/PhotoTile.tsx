@@ -62,25 +62,27 @@ export function PhotoTile({
         >
             <View style={styles.content}>
                 <PhotoThumbnail photo={photo} size="100%" />
-                <View style={styles.badges}>
-                    {badges.map(({ icon, color, backgroundColor }) => (
-                        <View
-                            key={icon}
-                            style={[styles.circle, { backgroundColor }]}
+                <View style={styles.overlay}>
+                    {timeText !== null && !isSelected && (
+                        <Text
+                            variant="labelMedium"
+                            maxFontSizeMultiplier={1.4}
+                            style={[styles.time, PHOTO_OVERLAY_COLORS]}
                         >
-                            <Icon source={icon} size={16} color={color} />
-                        </View>
-                    ))}
+                            {timeText}
+                        </Text>
+                    )}
+                    <View style={styles.badges}>
+                        {badges.map(({ icon, color, backgroundColor }) => (
+                            <View
+                                key={icon}
+                                style={[styles.circle, { backgroundColor }]}
+                            >
+                                <Icon source={icon} size={16} color={color} />
+                            </View>
+                        ))}
+                    </View>
                 </View>
-                {timeText !== null && !isSelected && (
-                    <Text
-                        variant="labelMedium"
-                        maxFontSizeMultiplier={1.4}
-                        style={[styles.time, PHOTO_OVERLAY_COLORS]}
-                    >
-                        {timeText}
-                    </Text>
-                )}
             </View>
             {isSelectable && (
                 <View
@@ -111,7 +113,18 @@ const styles = StyleSheet.create({
     selected: { padding: 10 },
     pressed: { opacity: 0.7 },
     content: { flex: 1 },
-    badges: { position: 'absolute', top: 6, end: 6, gap: 4 },
+    // At the top, because most templates put the stamp at the bottom.
+    overlay: {
+        position: 'absolute',
+        top: 4,
+        start: 4,
+        end: 4,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        rowGap: 2,
+    },
+    badges: { gap: 4, marginStart: 'auto' },
     circle: {
         width: 24,
         height: 24,
@@ -127,13 +140,5 @@ const styles = StyleSheet.create({
         borderColor: PHOTO_OVERLAY_COLORS.color,
         backgroundColor: 'rgba(0, 0, 0, 0.35)',
     },
-    // At the top, because most templates put the stamp at the bottom.
-    time: {
-        position: 'absolute',
-        top: 6,
-        start: 6,
-        paddingHorizontal: 6,
-        borderRadius: 8,
-        overflow: 'hidden',
-    },
+    time: { paddingHorizontal: 5, borderRadius: 8, overflow: 'hidden' },
 })

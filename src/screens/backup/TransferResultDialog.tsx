@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -8,9 +9,10 @@ import { MonospaceText } from '../../components/MonospaceText'
 import { useAppTheme } from '../../theme/theme'
 
 export interface TransferSummary {
-    readonly title: string
-    readonly message: string
-    readonly failureTitle?: string
+    readonly titleKey: ParseKeys
+    readonly messageKey: ParseKeys
+    readonly photoCount?: number
+    readonly failureTitleKey?: ParseKeys
     readonly failedNames?: readonly string[]
 }
 
@@ -32,10 +34,10 @@ export function TransferResultDialog({
 
     return (
         <AppDialog
-            title={
-                failedNames.length > 0 ? t('backup.incomplete') : summary.title
-            }
-            message={summary.message}
+            title={t(
+                failedNames.length > 0 ? 'backup.incomplete' : summary.titleKey,
+            )}
+            message={t(summary.messageKey, { count: summary.photoCount })}
             actions={
                 <ActionButton
                     mode="text"
@@ -48,7 +50,7 @@ export function TransferResultDialog({
             {failedNames.length > 0 && (
                 <View style={styles.names}>
                     <Text variant="titleSmall" style={{ color: colors.error }}>
-                        {summary.failureTitle}
+                        {summary.failureTitleKey && t(summary.failureTitleKey)}
                     </Text>
                     {failedNames.slice(0, MAX_LISTED_NAME_COUNT).map((name) => (
                         <Text key={name} variant="bodySmall">

@@ -42,9 +42,10 @@ export function useBackupTransfers(): BackupTransfers {
             controls,
         )
         return {
-            title: t('backup.backupDone'),
-            message: t('backup.backupCount', { count: photoCount }),
-            failureTitle: t('backup.notBackedUp'),
+            titleKey: 'backup.backupDone',
+            messageKey: 'backup.backupCount',
+            photoCount,
+            failureTitleKey: 'backup.notBackedUp',
             failedNames,
         }
     }
@@ -52,24 +53,25 @@ export function useBackupTransfers(): BackupTransfers {
     const restoreLibrary: Transfer = async (directory, controls) => {
         const result = await runRestore(dependencies, directory, controls)
         if (!result) {
-            return { title: t('backup.restore'), message: t('backup.notFound') }
+            return { titleKey: 'backup.restore', messageKey: 'backup.notFound' }
         }
-        const count = result.photoCount
+        const { photoCount, failedNames } = result
         return {
-            title: t('backup.restoreDone'),
-            message:
-                count > 0
-                    ? t('backup.restoreCount', { count })
-                    : t('backup.nothingToRestore'),
-            failureTitle: t('backup.notRestored'),
-            failedNames: result.failedNames,
+            titleKey: 'backup.restoreDone',
+            messageKey:
+                photoCount > 0
+                    ? 'backup.restoreCount'
+                    : 'backup.nothingToRestore',
+            photoCount,
+            failureTitleKey: 'backup.notRestored',
+            failedNames,
         }
     }
 
     async function startTransfer(
         runTransfer: Transfer,
         title: string,
-        failureMessage: string,
+        failureMessageKey: TransferSummary['messageKey'],
     ): Promise<void> {
         const directory = await dependencies.directoryPicker.pickDirectory()
         if (!directory) {
@@ -81,8 +83,8 @@ export function useBackupTransfers(): BackupTransfers {
             (error) => {
                 dependencies.logger.logError(error)
                 setSummary({
-                    title: t('startup.errorTitle'),
-                    message: failureMessage,
+                    titleKey: 'startup.errorTitle',
+                    messageKey: failureMessageKey,
                 })
             },
         )
@@ -96,14 +98,14 @@ export function useBackupTransfers(): BackupTransfers {
             startTransfer(
                 backUpLibrary,
                 t('backup.backingUp'),
-                t('backup.backupFailed'),
+                'backup.backupFailed',
             ).catch(reportError)
         },
         startRestore: () => {
             startTransfer(
                 restoreLibrary,
                 t('backup.restoring'),
-                t('backup.restoreFailed'),
+                'backup.restoreFailed',
             ).catch(reportError)
         },
         closeSummary: () => {

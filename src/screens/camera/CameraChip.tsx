@@ -10,6 +10,8 @@ export interface CameraChipProps {
     readonly label: string
     readonly accessibilityLabel?: string
     readonly tone?: 'neutral' | 'active' | 'warning'
+    /** Shows only the icon. */
+    readonly isCompact?: boolean
     readonly isExpanded?: boolean
     readonly onPress: () => void
 }
@@ -20,6 +22,7 @@ export function CameraChip({
     label,
     accessibilityLabel = label,
     tone = 'neutral',
+    isCompact,
     isExpanded,
     onPress,
 }: CameraChipProps): ReactNode {
@@ -38,20 +41,28 @@ export function CameraChip({
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
             onPress={onPress}
         >
-            <View style={[styles.chip, { backgroundColor }]}>
+            <View
+                style={[
+                    styles.chip,
+                    isCompact && styles.compact,
+                    { backgroundColor },
+                ]}
+            >
                 <Icon
                     source={icon}
                     size={18}
                     color={tone === 'active' ? colors.primary : color}
                 />
-                <Text
-                    variant="labelLarge"
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                    style={{ color }}
-                >
-                    {label}
-                </Text>
+                {!isCompact && (
+                    <Text
+                        variant="labelLarge"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        style={{ color }}
+                    >
+                        {label}
+                    </Text>
+                )}
             </View>
         </Pressable>
     )
@@ -73,4 +84,5 @@ const styles = StyleSheet.create({
         paddingEnd: 12,
         borderRadius: 20,
     },
+    compact: { paddingStart: 11, paddingEnd: 11 },
 })

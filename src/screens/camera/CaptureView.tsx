@@ -22,7 +22,7 @@ export function CaptureView(): ReactNode {
     const cameraRef = useRef<CameraHandle>(null)
     const [status, setStatus] = useState<CameraStatus>('starting')
     const lens = useLens()
-    const { pressCount, isSaving, failureMessage, dismissFailure, takePhoto } =
+    const { pressCount, isSaving, failure, dismissFailure, takePhoto } =
         useShutter(cameraRef)
     const { previewSize, containerProps } = usePreviewLayout()
     const editor = useStampEditor(previewSize)
@@ -56,9 +56,9 @@ export function CaptureView(): ReactNode {
                         />
                     )}
                     {pressCount > 0 && <ShutterFlash key={pressCount} />}
-                    {failureMessage !== null && (
+                    {failure !== null && (
                         <CaptureFailureNotice
-                            message={failureMessage}
+                            failure={failure}
                             onDismiss={dismissFailure}
                         />
                     )}

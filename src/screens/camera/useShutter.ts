@@ -5,8 +5,6 @@ import { AccessibilityInfo } from 'react-native'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useSettings } from '../../context/useSettings'
-import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
-import { formatByteCount } from '../../i18n/formatByteCount'
 import type { CameraHandle } from '../../services/cameraPreview'
 import {
     capturePhoto,
@@ -15,12 +13,14 @@ import {
 } from '../../workflows/capture/capturePhoto'
 import { requestDynamicNote } from '../../workflows/pendingNotes'
 
+export type CaptureFailure = 'captureFailed' | 'captureRefused' | 'renderFailed'
+
 interface Shutter {
     readonly pressCount: number
     /** True from a press until its original is stored. Further presses are accepted meanwhile. */
     readonly isSaving: boolean
     /** Why a photo was not stored or not stamped. The next press clears it. */
-    readonly failureMessage: string | null
+    readonly failure: CaptureFailure | null
     readonly dismissFailure: () => void
     readonly takePhoto: () => void
 }
@@ -32,10 +32,10 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
     const { silentShutterOn } = useSettings()
     const [pressCount, setPressCount] = useState(0)
     const [settledCount, setSettledCount] = useState(0)
-    const [failureMessage, setFailureMessage] = useState<string | null>(null)
+    const [failure, setFailure] = useState<CaptureFailure | null>(null)
 
     function dismissFailure(): void {
-        setFailureMessage(null)
+        setFailure(null)
     }
 
     function handleStored(capture: Capture): void {
@@ -44,7 +44,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
         requestDynamicNote(dependencies, capture).catch(reportError)
         void capture.waitForRender().then((isRendered) => {
             if (!isRendered) {
-                setFailureMessage(t('camera.renderFailed'))
+                setFailure('renderFailed')
             }
         })
     }
@@ -52,11 +52,10 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
     function handleFailure(error: unknown): void {
         setSettledCount((count) => count + 1)
         if (error instanceof StorageFullError) {
-            const size = formatByteCount(MIN_CAPTURE_STORAGE_BYTES, t)
-            setFailureMessage(t('camera.captureRefused', { size }))
+            setFailure('captureRefused')
         } else {
             dependencies.logger.logError(error)
-            setFailureMessage(t('camera.captureFailed'))
+            setFailure('captureFailed')
         }
     }
 
@@ -78,7 +77,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
     return {
         pressCount,
         isSaving: settledCount < pressCount,
-        failureMessage,
+        failure,
         dismissFailure,
         takePhoto,
     }

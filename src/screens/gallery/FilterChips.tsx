@@ -41,7 +41,7 @@ export function FilterChips({
             unsyncedCount > 0
                 ? t('gallery.pendingWithCount', { total: unsyncedCount })
                 : t('photoGrid.pendingSync'),
-        imported: t('common.imported'),
+        imported: t('gallery.imported'),
     }
 
     return (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Icon, Text, TouchableRipple } from 'react-native-paper'
+import { Icon, TouchableRipple } from 'react-native-paper'
+import { IconLabel } from '../../components/IconLabel'
 import type { IconName } from '../../components/iconName'
 import { CARD_RADIUS, useAppTheme } from '../../theme/theme'
 import { MARKUP_TOOLS, type MarkupTool } from './useMarkupEditor'
@@ -62,13 +63,9 @@ export function ToolPicker({
                                     color={color}
                                 />
                             </View>
-                            <Text
-                                variant="labelMedium"
-                                maxFontSizeMultiplier={1.3}
-                                style={[styles.label, { color }]}
-                            >
+                            <IconLabel color={color}>
                                 {t(`markup.tools.${tool}`)}
-                            </Text>
+                            </IconLabel>
                         </View>
                     </TouchableRipple>
                 )
@@ -79,8 +76,12 @@ export function ToolPicker({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
-    tool: { flex: 1, borderRadius: CARD_RADIUS / 2 },
+    tool: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: 56,
+        borderRadius: CARD_RADIUS / 2,
+    },
     content: { alignItems: 'center', gap: 2, paddingBottom: 2 },
     indicator: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
-    label: { textAlign: 'center' },
 })

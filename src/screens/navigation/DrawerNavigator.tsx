@@ -1,8 +1,11 @@
 import { Drawer } from 'expo-router/drawer'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { DrawerMenu } from './DrawerMenu'
 
 export function DrawerNavigator(): ReactNode {
+    const { t } = useTranslation()
+
     return (
         <Drawer
             drawerContent={({ navigation }) => (
@@ -16,6 +19,7 @@ export function DrawerNavigator(): ReactNode {
                 headerShown: false,
                 drawerType: 'front',
                 drawerStyle: { width: 304 },
+                overlayAccessibilityLabel: t('common.closeMenu'),
             }}
         >
             <Drawer.Screen name="(tabs)" />

@@ -1,7 +1,8 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
+import { useHasOpenModal } from '../../components/ModalPortal'
 import { useAppTheme } from '../../theme/theme'
 import { usePermissionsRequired } from '../permissions/usePermissionsRequired'
 import { useReminderLifecycle } from '../reminders/useReminderLifecycle'
@@ -13,6 +14,8 @@ export function RootNavigator(): ReactNode {
     const { colors, dark } = useAppTheme()
     const animation = useReducedMotion() ? 'none' : 'default'
     const arePermissionsRequired = usePermissionsRequired()
+    // `aria-modal` confines the screen reader only on iOS.
+    const isCovered = useHasOpenModal() && Platform.OS === 'android'
     useAppLifecycle()
     useReminderLifecycle()
 
@@ -28,7 +31,11 @@ export function RootNavigator(): ReactNode {
 
     return (
         <ThemeProvider value={navigationTheme}>
-            <View style={[styles.fill, { backgroundColor: colors.background }]}>
+            <View
+                aria-hidden={isCovered}
+                collapsable={false}
+                style={[styles.fill, { backgroundColor: colors.background }]}
+            >
                 <Stack screenOptions={{ headerShown: false, animation }}>
                     <Stack.Protected
                         guard={!arePermissionsRequired}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon } from 'react-native-paper'
 import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
@@ -63,8 +63,16 @@ export function PermissionRow({ name }: PermissionRowProps): ReactNode {
                         : t(`permissions.${name}.purpose`)
                 }
                 trailing={isGranted && grantedIcon}
-                action={!isGranted && requestButton}
+                action={
+                    !isGranted && (
+                        <View style={styles.action}>{requestButton}</View>
+                    )
+                }
             />
         </Section>
     )
 }
+
+const styles = StyleSheet.create({
+    action: { paddingVertical: 4 },
+})

@@ -50,6 +50,7 @@ export function PhotoDetailScreen(): ReactNode {
         <Screen
             header={
                 <ScreenHeader
+                    isCompact={photo !== undefined}
                     title={
                         photo
                             ? isolateText(photo.fileName)

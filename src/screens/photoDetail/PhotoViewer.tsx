@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar'
 import { useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 import {
@@ -12,6 +11,7 @@ import {
     type SwipeDirection,
 } from 'react-native-zoom-toolkit'
 import { HeaderAction } from '../../components/HeaderAction'
+import { ModalPortal } from '../../components/ModalPortal'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useBackHandler } from '../../components/useBackHandler'
@@ -114,7 +114,7 @@ export function PhotoViewer({
     )
 
     return (
-        <Portal>
+        <ModalPortal>
             <DarkThemeProvider>
                 <StatusBar style="light" />
                 <View
@@ -153,7 +153,7 @@ export function PhotoViewer({
                     </Screen>
                 </View>
             </DarkThemeProvider>
-        </Portal>
+        </ModalPortal>
     )
 }
 

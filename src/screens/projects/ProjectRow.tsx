@@ -17,6 +17,7 @@ import { joinParts } from '../../domain/text'
 import { useAppTheme } from '../../theme/theme'
 
 const COVER_SIZE = 56
+const NO_BREAK_SPACE = '\u00a0'
 
 interface ProjectRowProps {
     readonly name: string
@@ -69,7 +70,7 @@ export function ProjectRow({
                                 summary.latestPhoto.localDate,
                                 language,
                                 'medium',
-                            ),
+                            ).replaceAll(' ', NO_BREAK_SPACE),
                     ])}
                     {isActive && (
                         <Text

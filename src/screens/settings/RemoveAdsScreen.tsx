@@ -9,6 +9,7 @@ import { navigateBack } from '../../components/navigateBack'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
+import { useAnnouncement } from '../../components/useAnnouncement'
 import { useDependencies } from '../../context/DependenciesContext'
 import { SCREEN_MARGIN } from '../../theme/theme'
 import {
@@ -36,6 +37,8 @@ export function RemoveAdsScreen(): ReactNode {
         'idle',
     )
     const isPending = status === 'pending'
+    const result = status === 'idle' || isPending ? null : status
+    useAnnouncement(result && t(`ads.results.${result}`))
 
     function startTransaction(
         runTransaction: () => Promise<BillingResult>,
@@ -94,11 +97,11 @@ export function RemoveAdsScreen(): ReactNode {
                     message={t('ads.offerMessage')}
                 />
             )}
-            {status !== 'idle' && !isPending && (
+            {result && (
                 <View style={styles.notice}>
                     <Notice
-                        {...NOTICE_STYLES[status]}
-                        text={t(`ads.results.${status}`)}
+                        {...NOTICE_STYLES[result]}
+                        text={t(`ads.results.${result}`)}
                     />
                 </View>
             )}

@@ -88,7 +88,13 @@ export function ScanSummary({
 }
 
 const styles = StyleSheet.create({
-    counters: { flexDirection: 'row', gap: 8 },
-    counter: { flex: 1, alignItems: 'center', justifyContent: 'space-between' },
+    counters: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    counter: {
+        flexGrow: 1,
+        minWidth: '30%',
+        maxWidth: '100%',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+    },
     centered: { maxWidth: '100%', textAlign: 'center' },
 })

@@ -7,11 +7,13 @@ import { Footnote } from '../../components/Section'
 import { SegmentedControl } from '../../components/SegmentedControl'
 import { ChipGroup, ToggleChip } from '../../components/ToggleChip'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useLanguage } from '../../context/useLanguage'
 import {
     useSettings,
     useSettingsUpdater,
     useStampSettings,
 } from '../../context/useSettings'
+import { getTextDirection } from '../../domain/languages'
 import { WEATHER_LAYOUTS, type StampSettings } from '../../domain/stampSettings'
 
 interface SlotChipProps {
@@ -90,9 +92,15 @@ function LogoChip(): ReactNode {
     )
 }
 
+/** The corners are physical, so `top_right` stays to the right of `top_left`. */
+const RIGHT_TO_LEFT_WEATHER_LAYOUTS = [
+    ...new Set(['top_right', ...WEATHER_LAYOUTS] as const),
+]
+
 /** The slot toggles and the weather position. */
 export function StampOptions(): ReactNode {
     const { t } = useTranslation()
+    const isRightToLeft = getTextDirection(useLanguage()) === 'rtl'
     const { mapImageSource, weatherSource } = useDependencies()
     const { showLocation, showWeather, weatherLayout } = useStampSettings()
     const updateSettings = useSettingsUpdater()
@@ -135,7 +143,11 @@ export function StampOptions(): ReactNode {
                     <Footnote>{t('templatePicker.weatherPosition')}</Footnote>
                     <SegmentedControl
                         accessibilityLabel={t('templatePicker.weatherPosition')}
-                        values={WEATHER_LAYOUTS}
+                        values={
+                            isRightToLeft
+                                ? RIGHT_TO_LEFT_WEATHER_LAYOUTS
+                                : WEATHER_LAYOUTS
+                        }
                         selectedValue={weatherLayout}
                         getLabel={(value) =>
                             t(`templatePicker.weatherLayouts.${value}`)

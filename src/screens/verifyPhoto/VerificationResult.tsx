@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice'
 import { PhotoThumbnail } from '../../components/PhotoThumbnail'
 import { ScreenScrollView } from '../../components/Screen'
 import { Section } from '../../components/Section'
+import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
 import { usePhoto } from '../../context/usePhotos'
 import { useStampSettings } from '../../context/useSettings'
 import { findHashMatch, type HashMatch } from '../../domain/integrity'
@@ -17,6 +18,7 @@ import type { HashVerification } from '../../workflows/integrity/verifyPhotoHash
 
 function MatchDetails({ photo, savedFile }: HashMatch): ReactNode {
     const { t } = useTranslation()
+    const isolateText = useLeftToRightIsolation()
     const locale = useStampSettings()
     const isDeleted = photo.deletedAt !== null
 
@@ -31,7 +33,7 @@ function MatchDetails({ photo, savedFile }: HashMatch): ReactNode {
             <Section title={t('verifyPhoto.matchedPhoto')}>
                 <NavigationRow
                     leading={<PhotoThumbnail photo={photo} size={72} />}
-                    title={photo.fileName}
+                    title={isolateText(photo.fileName)}
                     description={formatCaptureTime(photo, locale)}
                     onPress={() => {
                         router.push(

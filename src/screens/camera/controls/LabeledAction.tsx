@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Icon, Text, TouchableRipple } from 'react-native-paper'
+import { Icon, TouchableRipple } from 'react-native-paper'
+import { IconLabel } from '../../../components/IconLabel'
 import type { IconName } from '../../../components/iconName'
 import { CARD_RADIUS, MIN_TOUCH_SIZE, useAppTheme } from '../../../theme/theme'
-import { MAX_CONTROL_FONT_SCALE } from '../cameraStyles'
 
 interface LabeledActionProps {
     readonly icon: IconName
@@ -32,15 +32,7 @@ export function LabeledAction({
         >
             <View style={styles.content}>
                 <Icon source={icon} size={26} color={color} />
-                <Text
-                    variant="labelMedium"
-                    numberOfLines={1}
-                    adjustsFontSizeToFit
-                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                    style={{ color }}
-                >
-                    {label}
-                </Text>
+                <IconLabel color={color}>{label}</IconLabel>
             </View>
         </TouchableRipple>
     )

@@ -70,10 +70,9 @@ const styles = StyleSheet.create({
     content: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 6,
         height: 34,
-        paddingStart: 12,
-        paddingEnd: 6,
+        paddingStart: 10,
+        paddingEnd: 2,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, marginStart: 6, writingDirection: 'auto' },
 })

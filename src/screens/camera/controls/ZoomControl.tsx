@@ -17,6 +17,7 @@ export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
     const { t } = useTranslation()
     const stepper = useDisclosure()
     const percent = Math.round(zoom * 100)
+    const isIdle = percent === 0 && !stepper.isOpen
 
     return (
         <>
@@ -34,10 +35,11 @@ export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
                 icon="magnify-plus-outline"
                 tone={percent > 0 ? 'active' : 'neutral'}
                 label={
-                    percent > 0 || stepper.isOpen
-                        ? t('camera.zoomLevel', { percent })
-                        : t('camera.zoom')
+                    isIdle
+                        ? t('camera.zoom')
+                        : t('camera.zoomLevel', { percent })
                 }
+                isCompact={isIdle}
                 isExpanded={stepper.isOpen}
                 onPress={stepper.isOpen ? stepper.onClose : stepper.onOpen}
             />

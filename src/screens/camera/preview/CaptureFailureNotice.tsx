@@ -1,23 +1,27 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Notice } from '../../../components/Notice'
+import { useAnnouncement } from '../../../components/useAnnouncement'
+import { MIN_CAPTURE_STORAGE_BYTES } from '../../../domain/limits'
+import { formatByteCount } from '../../../i18n/formatByteCount'
+import type { CaptureFailure } from '../useShutter'
 
 interface CaptureFailureNoticeProps {
-    readonly message: string
+    readonly failure: CaptureFailure
     readonly onDismiss: () => void
 }
 
 /** Stays over the preview until it is dismissed. A snackbar would cover the shutter and could be missed. */
 export function CaptureFailureNotice({
-    message,
+    failure,
     onDismiss,
 }: CaptureFailureNoticeProps): ReactNode {
     const { t } = useTranslation()
-
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(message)
-    }, [message])
+    const message = t(`camera.${failure}`, {
+        size: formatByteCount(MIN_CAPTURE_STORAGE_BYTES, t),
+    })
+    useAnnouncement(message)
 
     return (
         <View style={styles.container}>

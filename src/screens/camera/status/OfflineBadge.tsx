@@ -4,7 +4,11 @@ import { useStore } from 'zustand'
 import { useDependencies } from '../../../context/DependenciesContext'
 import { StatusBadge } from './StatusBadge'
 
-export function OfflineBadge(): ReactNode {
+interface OfflineBadgeProps {
+    readonly isCompact: boolean
+}
+
+export function OfflineBadge({ isCompact }: OfflineBadgeProps): ReactNode {
     const { t } = useTranslation()
     const { networkStore, mapImageSource, addressLookup } = useDependencies()
     const { isOnline } = useStore(networkStore)
@@ -17,6 +21,7 @@ export function OfflineBadge(): ReactNode {
     return (
         <StatusBadge
             icon="cloud-off-outline"
+            isCompact={isCompact}
             label={t('cameraStatus.offline')}
             message={t(
                 hasScanProvider

@@ -101,6 +101,19 @@ describe('offline badge', () => {
     })
 })
 
+it('shows the label of only the first warning', async () => {
+    const services = createFakeServices()
+    services.fileSystem.disk.availableBytes = 300_000_000
+    services.networkMonitor.stateStore.setState({ isOnline: false })
+
+    await renderApp({ services })
+
+    expect(screen.getByText('Storage low')).toBeOnTheScreen()
+    expect(
+        screen.getByRole('button', { name: 'Offline' }),
+    ).not.toHaveTextContent(/Offline/)
+})
+
 describe('storage badge', () => {
     it.each([
         [499_999_999, 'Storage low'],

@@ -128,5 +128,5 @@ export function DraftForm({
 }
 
 const styles = StyleSheet.create({
-    form: { gap: 12, paddingTop: 12, paddingBottom: 4 },
+    form: { gap: 12, paddingVertical: 4 },
 })
