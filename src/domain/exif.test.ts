@@ -34,6 +34,14 @@ describe('readPhotoMetadata', () => {
         },
     )
 
+    it('reads the date of a HEIC file', () => {
+        const metadata = readPhotoMetadata(
+            readFileSync('test/fixtures/imports/tagged.heic'),
+        )
+
+        expect(metadata.localDateTime).toBe('2024-02-20T23:30:15')
+    })
+
     it.each([
         ['a JPEG without EXIF', UNTAGGED_JPEG],
         ['an empty file', new Uint8Array()],
