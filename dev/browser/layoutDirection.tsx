@@ -32,11 +32,15 @@ export function createBrowserLayoutDirectionManager(): BrowserLayoutDirectionMan
     }
 }
 
-/** Paper positions field and chip labels with `left` and `right`, which only a phone swaps. */
-const MIRRORED_PAPER_CSS = `
-    [data-testid$='-label-active'], [data-testid$='-label-inactive'] { left: auto !important; right: 0 }
-    [data-testid$='-label-background'] { left: auto !important; right: 8px }
-    [data-testid='chip'] > div > div + [dir] { margin-inline: 8px 16px !important }`
+/**
+ * Paper's chip labels and FlashList's columns use `left` and `right`, which only a phone swaps.
+ * Paper's progress bar reads the direction once, at import.
+ */
+const RIGHT_TO_LEFT_CSS = `
+    [data-testid='chip'] > div > div + [dir] { margin-right: 8px !important; margin-left: 16px !important }
+    [data-testid='progress-bar'],
+    [data-testid='template-grid'] div:has(> [style*='absolute'] > [role='radio']),
+    [data-testid='template-grid'] [style*='absolute'] > [role='radio'] { transform: scaleX(-1) }`
 
 interface DirectionProviderProps {
     readonly directionStore: StoreApi<TextDirection>
@@ -53,7 +57,7 @@ export function DirectionProvider({
 
     return (
         <View {...webProps} style={styles.root}>
-            {direction === 'rtl' && <style>{MIRRORED_PAPER_CSS}</style>}
+            {direction === 'rtl' && <style>{RIGHT_TO_LEFT_CSS}</style>}
             {children}
         </View>
     )

@@ -54,11 +54,12 @@ function createSystemBarsCss(time: string): string {
 function createTextScaleCss(percent = '100'): string {
     return `
         html body { text-size-adjust: ${percent}% }
+        [style*='--max-font-scale'] { text-size-adjust: min(${percent}%, var(--max-font-scale) * 100%) }
         [style*='MaterialDesignIcons'], [data-testid^='stamp-'], svg { text-size-adjust: 100% }`
 }
 
 /** Resolves once fonts and images have loaded and the DOM has been unchanged for 200 ms, or after 2 s. */
-async function waitForStableLayout(page: Page): Promise<void> {
+export async function waitForStableLayout(page: Page): Promise<void> {
     await page.evaluate(async () => {
         const deadlineMs = performance.now() + 2000
         let lastMutationMs = performance.now()
@@ -90,7 +91,10 @@ async function waitForStableLayout(page: Page): Promise<void> {
     })
 }
 
-async function changeLanguage(page: Page, language: Language | null) {
+export async function changeLanguage(
+    page: Page,
+    language: Language | null,
+): Promise<void> {
     await page.evaluate(
         (code) => window.trigpoint.changeLanguage(code),
         language,

@@ -1,4 +1,4 @@
-import { test } from '../browser/fixtures'
+import { expect, test } from '../browser/fixtures'
 
 test('unreadable stored data', async ({ app, page }) => {
     await app.open('/gallery')
@@ -6,6 +6,7 @@ test('unreadable stored data', async ({ app, page }) => {
         window.trigpoint.dependencies.keyValueStorage.setItem('notes', '{'),
     )
     await app.reload()
+    await expect(page.getByText('could not be read')).toBeVisible()
     await app.captureState('startup/unreadable-data')
 })
 
@@ -19,6 +20,6 @@ test('unexpected error', async ({ app, page }) => {
         })
     })
     await app.pushRoute('/backup')
-    await page.getByText('Something went wrong').waitFor()
+    await expect(page.getByText('Something went wrong')).toBeVisible()
     await app.captureState('startup/error')
 })
