@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { APP_WINDOW_NAME } from '../../dev/browser/windowApi'
@@ -43,7 +43,11 @@ export interface AppDriver {
     readonly waitForSharedFile: (
         action: () => Promise<void>,
     ) => Promise<SharedFile>
-    readonly captureState: (stateName: string) => Promise<void>
+    /** Scrolls `scrollTarget` into view in each variant. */
+    readonly captureState: (
+        stateName: string,
+        scrollTarget?: Locator,
+    ) => Promise<void>
 }
 
 async function printPdf(page: Page, { html, width, height }: PrintRequest) {
@@ -175,6 +179,7 @@ export async function createAppDriver(
             await download.saveAs(path)
             return { name, path }
         },
-        captureState: (stateName) => captureState(page, cdpSession, stateName),
+        captureState: (stateName, scrollTarget) =>
+            captureState(page, cdpSession, stateName, scrollTarget),
     }
 }

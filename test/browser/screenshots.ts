@@ -1,4 +1,4 @@
-import type { CDPSession, Page } from '@playwright/test'
+import type { CDPSession, Locator, Page } from '@playwright/test'
 import * as v from 'valibot'
 import { LANGUAGES, type Language } from '../../src/domain/languages'
 import { emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones'
@@ -43,7 +43,7 @@ function createSystemBarsCss(time: string): string {
         #error-overlay, #error-toast { display: none }
         html::before, html::after { position: fixed; z-index: 1; mix-blend-mode: difference; pointer-events: none }
         html::before {
-            content: '${time}'; inset: 0 28px auto; color: white;
+            content: '${time}'; inset: 0 28px auto; color: white; filter: brightness(0.8);
             font: 15px/env(safe-area-inset-top) Inter_600SemiBold;
             background: url("data:image/svg+xml,${STATUS_ICONS_SVG}") right center / 46px no-repeat;
         }
@@ -105,6 +105,7 @@ async function captureVariants(
     page: Page,
     cdpSession: CDPSession,
     stateName: string,
+    scrollTarget: Locator | undefined,
     language?: Language,
 ) {
     const textPercent = environment.SCREENSHOT_TEXT_PERCENT
@@ -119,6 +120,7 @@ async function captureVariants(
         await page.emulateMedia({ colorScheme })
         await emulatePhone(page, cdpSession, phone)
         await waitForStableLayout(page)
+        await scrollTarget?.scrollIntoViewIfNeeded()
         const fileName = [name, language, textPercent].filter(Boolean).join('-')
         await page.screenshot({
             path: `screenshots/${stateName}/${fileName}.png`,
@@ -134,11 +136,12 @@ export async function captureState(
     page: Page,
     cdpSession: CDPSession,
     stateName: string,
+    scrollTarget?: Locator,
 ): Promise<void> {
     // A phone has no hover state.
     await page.mouse.move(0, 0)
     if (environment.SCREENSHOT_LANGUAGES.length === 0) {
-        await captureVariants(page, cdpSession, stateName)
+        await captureVariants(page, cdpSession, stateName, scrollTarget)
     } else {
         const initialLanguage = await page.evaluate(
             () =>
@@ -146,7 +149,13 @@ export async function captureState(
         )
         for (const language of environment.SCREENSHOT_LANGUAGES) {
             await changeLanguage(page, language)
-            await captureVariants(page, cdpSession, stateName, language)
+            await captureVariants(
+                page,
+                cdpSession,
+                stateName,
+                scrollTarget,
+                language,
+            )
         }
         await changeLanguage(page, initialLanguage)
     }

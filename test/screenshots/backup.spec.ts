@@ -30,5 +30,8 @@ test('drawer, backup and storage', async ({ app, page }) => {
 
     await page.getByRole('switch', { name: 'Copy new photos' }).click()
     await expect(page.getByText('not allowed to add photos')).toBeVisible()
-    await app.captureState('backup/gallery-denied')
+    await app.captureState(
+        'backup/gallery-denied',
+        page.getByRole('button', { name: 'Open settings' }),
+    )
 })

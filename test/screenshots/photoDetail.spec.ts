@@ -23,8 +23,10 @@ test('a stamped photo', async ({ app, page }) => {
     await app.captureState('photo-detail/zoomed')
     await page.getByRole('button', { name: 'Close' }).click()
 
-    await page.getByText('View original').scrollIntoViewIfNeeded()
-    await app.captureState('photo-detail/metadata')
+    await app.captureState(
+        'photo-detail/metadata',
+        page.getByText('View original'),
+    )
     await page.getByText('View original').click()
     await app.captureState('photo-detail/original')
     await page.getByRole('button', { name: 'Close' }).click()
@@ -92,8 +94,10 @@ test('photos in other states', async ({ app, page }) => {
     await app.captureState('photo-detail/rendering')
 
     await app.pushRoute('/photo/linked-5')
-    await page.getByText('Original not kept').last().scrollIntoViewIfNeeded()
-    await app.captureState('photo-detail/original-not-kept')
+    await app.captureState(
+        'photo-detail/original-not-kept',
+        page.getByText('Original not kept').last(),
+    )
     await page.getByRole('button', { name: 'Edit note' }).click()
     await app.captureState('photo-detail/edit-note-without-original')
 })

@@ -18,9 +18,15 @@ test('settings and its sub-screens', async ({ app, page }) => {
     await app.captureState('settings/altitude')
     await page.getByRole('radio', { name: 'Above sea level' }).click()
 
-    await page.getByRole('button', { name: 'About' }).scrollIntoViewIfNeeded()
+    await page.getByRole('button', { name: 'Units' }).click()
+    await app.captureState('settings/units')
+    await page.getByRole('radio', { name: 'Metric' }).click()
+
     await expect(page.getByText('General')).toBeVisible()
-    await app.captureState('settings/bottom')
+    await app.captureState(
+        'settings/bottom',
+        page.getByRole('button', { name: 'About' }),
+    )
 
     await app.pushRoute('/settings/file-name')
     await expect(page.getByText('Tap to add')).toBeVisible()

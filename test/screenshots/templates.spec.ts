@@ -25,6 +25,7 @@ test('template picker', async ({ app, page }) => {
     ]) {
         await page.getByRole('button', { name, exact: true }).click()
         await app.captureState(`templates/${name.toLowerCase()}-off`)
+        await page.getByRole('button', { name, exact: true }).click()
     }
 })
 

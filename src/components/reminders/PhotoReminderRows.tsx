@@ -43,7 +43,7 @@ export function PhotoReminderRows({
                         ])}
                         action={
                             <HeaderAction
-                                icon="close"
+                                icon="trash-can-outline"
                                 label={t('reminders.remove', { name: time })}
                                 onPress={() => {
                                     removeReminders([reminder])

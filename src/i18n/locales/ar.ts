@@ -170,7 +170,7 @@ export const ar: Translation = {
         storageSection: 'التخزين',
         usedSpace: 'تشغل الصور {{size}}',
         freeSpace: 'المتاح على هذا الهاتف {{size}}',
-        stampedPhotos: 'الصور',
+        stampedPhotos: 'بالختم',
         originals: 'الصور الأصلية',
         removeOriginals: 'إزالة الصور الأصلية',
         removeOriginalsHint: 'توفّر {{size}}',
@@ -941,7 +941,6 @@ export const ar: Translation = {
         changeLogo: 'تغيير الشعار',
         removeLogo: 'إزالة الشعار',
         showOnStamp: 'الشعار على الختم',
-        logoRequired: 'أضف شعارًا أولًا',
         logoFootnote: 'لا يؤثر تغيير الشعار أو إزالته في الصور السابقة.',
     },
     markup: {

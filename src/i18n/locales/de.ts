@@ -170,7 +170,7 @@ export const de: Translation = {
         storageSection: 'Speicher',
         usedSpace: '{{size}} durch Fotos belegt',
         freeSpace: '{{size}} auf diesem Gerät frei',
-        stampedPhotos: 'Fotos',
+        stampedPhotos: 'Mit Stempel',
         originals: 'Originale',
         removeOriginals: 'Originale entfernen',
         removeOriginalsHint: 'Gibt {{size}} frei',
@@ -868,7 +868,6 @@ export const de: Translation = {
         changeLogo: 'Logo ändern',
         removeLogo: 'Logo entfernen',
         showOnStamp: 'Logo im Stempel',
-        logoRequired: 'Fügen Sie zuerst ein Logo hinzu',
         logoFootnote:
             'Wenn Sie das Logo ändern oder entfernen, bleiben frühere Fotos unverändert.',
     },

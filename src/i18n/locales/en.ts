@@ -163,7 +163,7 @@ export const en = {
         storageSection: 'Storage',
         usedSpace: '{{size}} used by photos',
         freeSpace: '{{size}} free on this phone',
-        stampedPhotos: 'Photos',
+        stampedPhotos: 'With stamp',
         originals: 'Originals',
         removeOriginals: 'Remove originals',
         removeOriginalsHint: 'Frees {{size}}',
@@ -843,7 +843,6 @@ export const en = {
         changeLogo: 'Change logo',
         removeLogo: 'Remove logo',
         showOnStamp: 'Logo on the stamp',
-        logoRequired: 'Add a logo first',
         logoFootnote:
             'Changing or removing the logo leaves earlier photos as they were.',
     },

@@ -175,7 +175,7 @@ export const es: Translation = {
         storageSection: 'Almacenamiento',
         usedSpace: 'Las fotos ocupan {{size}}',
         freeSpace: '{{size}} libres en este teléfono',
-        stampedPhotos: 'Fotos',
+        stampedPhotos: 'Con sello',
         originals: 'Originales',
         removeOriginals: 'Eliminar originales',
         removeOriginalsHint: 'Libera {{size}}',
@@ -903,7 +903,6 @@ export const es: Translation = {
         changeLogo: 'Cambiar logo',
         removeLogo: 'Quitar logo',
         showOnStamp: 'Logo en el sello',
-        logoRequired: 'Primero agrega un logo',
         logoFootnote:
             'Cambiar o quitar el logo no afecta las fotos anteriores.',
     },

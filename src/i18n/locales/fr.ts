@@ -174,7 +174,7 @@ export const fr: Translation = {
         storageSection: 'Stockage',
         usedSpace: 'Les photos occupent {{size}}',
         freeSpace: '{{size}} libres sur ce téléphone',
-        stampedPhotos: 'Photos',
+        stampedPhotos: 'Avec tampon',
         originals: 'Originaux',
         removeOriginals: 'Supprimer les originaux',
         removeOriginalsHint: 'Libère {{size}}',
@@ -912,7 +912,6 @@ export const fr: Translation = {
         changeLogo: 'Changer de logo',
         removeLogo: 'Retirer le logo',
         showOnStamp: 'Logo sur le tampon',
-        logoRequired: 'Ajoutez d’abord un logo',
         logoFootnote:
             'Changer ou retirer le logo ne modifie pas les photos déjà prises.',
     },

@@ -163,7 +163,7 @@ export const gu: Translation = {
         storageSection: 'સ્ટોરેજ',
         usedSpace: 'ફોટાએ {{size}} જગ્યા રોકી છે',
         freeSpace: 'આ ફોનમાં {{size}} ખાલી',
-        stampedPhotos: 'ફોટા',
+        stampedPhotos: 'સ્ટૅમ્પ સાથે',
         originals: 'મૂળ ફોટા',
         removeOriginals: 'મૂળ ફોટા હટાવો',
         removeOriginalsHint: '{{size}} ખાલી થશે',
@@ -825,7 +825,6 @@ export const gu: Translation = {
         changeLogo: 'લોગો બદલો',
         removeLogo: 'લોગો હટાવો',
         showOnStamp: 'સ્ટૅમ્પ પર લોગો',
-        logoRequired: 'પહેલાં લોગો ઉમેરો',
         logoFootnote: 'લોગો બદલવાથી કે હટાવવાથી અગાઉના ફોટા બદલાતા નથી.',
     },
     markup: {

@@ -162,7 +162,7 @@ export const hi: Translation = {
         storageSection: 'स्टोरेज',
         usedSpace: 'फ़ोटो ने {{size}} जगह ली है',
         freeSpace: 'इस फ़ोन में {{size}} खाली',
-        stampedPhotos: 'फ़ोटो',
+        stampedPhotos: 'स्टैंप के साथ',
         originals: 'मूल फ़ोटो',
         removeOriginals: 'मूल फ़ोटो हटाएं',
         removeOriginalsHint: '{{size}} जगह खाली होगी',
@@ -823,7 +823,6 @@ export const hi: Translation = {
         changeLogo: 'लोगो बदलें',
         removeLogo: 'लोगो हटाएं',
         showOnStamp: 'स्टैंप पर लोगो',
-        logoRequired: 'पहले लोगो जोड़ें',
         logoFootnote: 'लोगो बदलने या हटाने पर पुरानी फ़ोटो नहीं बदलतीं।',
     },
     markup: {

@@ -168,7 +168,7 @@ export const id: Translation = {
         storageSection: 'Penyimpanan',
         usedSpace: '{{size}} dipakai foto',
         freeSpace: '{{size}} kosong di ponsel ini',
-        stampedPhotos: 'Foto',
+        stampedPhotos: 'Dengan stempel',
         originals: 'Foto asli',
         removeOriginals: 'Hapus foto asli',
         removeOriginalsHint: 'Mengosongkan {{size}}',
@@ -834,7 +834,6 @@ export const id: Translation = {
         changeLogo: 'Ganti logo',
         removeLogo: 'Hapus logo',
         showOnStamp: 'Logo pada stempel',
-        logoRequired: 'Tambahkan logo dulu',
         logoFootnote:
             'Mengganti atau menghapus logo tidak mengubah foto sebelumnya.',
     },

@@ -163,7 +163,7 @@ export const kn: Translation = {
         storageSection: 'ಸ್ಟೋರೇಜ್',
         usedSpace: 'ಫೋಟೋಗಳು {{size}} ಬಳಸಿವೆ',
         freeSpace: 'ಈ ಫೋನ್‌ನಲ್ಲಿ {{size}} ಖಾಲಿ',
-        stampedPhotos: 'ಫೋಟೋಗಳು',
+        stampedPhotos: 'ಸ್ಟ್ಯಾಂಪ್ ಸಹಿತ',
         originals: 'ಮೂಲ ಫೋಟೋಗಳು',
         removeOriginals: 'ಮೂಲ ಫೋಟೋ ಅಳಿಸಿ',
         removeOriginalsHint: '{{size}} ಖಾಲಿಯಾಗುತ್ತದೆ',
@@ -821,7 +821,6 @@ export const kn: Translation = {
         changeLogo: 'ಲೋಗೋ ಬದಲಿಸಿ',
         removeLogo: 'ಲೋಗೋ ತೆಗೆದುಹಾಕಿ',
         showOnStamp: 'ಸ್ಟ್ಯಾಂಪ್ ಮೇಲೆ ಲೋಗೋ',
-        logoRequired: 'ಮೊದಲು ಲೋಗೋ ಸೇರಿಸಿ',
         logoFootnote: 'ಲೋಗೋ ಬದಲಿಸಿದರೂ ತೆಗೆದುಹಾಕಿದರೂ ಹಿಂದಿನ ಫೋಟೋಗಳು ಬದಲಾಗುವುದಿಲ್ಲ.',
     },
     markup: {

@@ -165,7 +165,7 @@ export const ml: Translation = {
         storageSection: 'സ്റ്റോറേജ്',
         usedSpace: 'ഫോട്ടോകൾ {{size}} ഉപയോഗിക്കുന്നു',
         freeSpace: 'ഈ ഫോണിൽ {{size}} ഒഴിവുണ്ട്',
-        stampedPhotos: 'ഫോട്ടോകൾ',
+        stampedPhotos: 'സ്റ്റാമ്പ് ഉള്ളവ',
         originals: 'ഒറിജിനലുകൾ',
         removeOriginals: 'ഒറിജിനലുകൾ നീക്കുക',
         removeOriginalsHint: '{{size}} ഇടം ലഭിക്കും',
@@ -841,7 +841,6 @@ export const ml: Translation = {
         changeLogo: 'ലോഗോ മാറ്റുക',
         removeLogo: 'ലോഗോ നീക്കുക',
         showOnStamp: 'സ്റ്റാമ്പിൽ ലോഗോ',
-        logoRequired: 'ആദ്യം ലോഗോ ചേർക്കുക',
         logoFootnote: 'ലോഗോ മാറ്റിയാലും നീക്കിയാലും മുമ്പത്തെ ഫോട്ടോകൾ മാറില്ല.',
     },
     markup: {

@@ -164,7 +164,7 @@ export const mr: Translation = {
         storageSection: 'स्टोरेज',
         usedSpace: 'फोटोंनी {{size}} जागा वापरली',
         freeSpace: 'या फोनमध्ये {{size}} जागा मोकळी',
-        stampedPhotos: 'फोटो',
+        stampedPhotos: 'स्टॅम्पसह',
         originals: 'मूळ फोटो',
         removeOriginals: 'मूळ फोटो हटवा',
         removeOriginalsHint: '{{size}} जागा मोकळी होईल',
@@ -826,7 +826,6 @@ export const mr: Translation = {
         changeLogo: 'लोगो बदला',
         removeLogo: 'लोगो काढा',
         showOnStamp: 'स्टॅम्पवर लोगो',
-        logoRequired: 'आधी लोगो जोडा',
         logoFootnote: 'लोगो बदलला किंवा काढला तरी आधीचे फोटो तसेच राहतात.',
     },
     markup: {

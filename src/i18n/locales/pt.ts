@@ -171,7 +171,7 @@ export const pt: Translation = {
         storageSection: 'Armazenamento',
         usedSpace: 'As fotos ocupam {{size}}',
         freeSpace: '{{size}} livres neste celular',
-        stampedPhotos: 'Fotos',
+        stampedPhotos: 'Com carimbo',
         originals: 'Originais',
         removeOriginals: 'Remover originais',
         removeOriginalsHint: 'Libera {{size}}',
@@ -900,7 +900,6 @@ export const pt: Translation = {
         changeLogo: 'Trocar logo',
         removeLogo: 'Remover logo',
         showOnStamp: 'Logo no carimbo',
-        logoRequired: 'Adicione um logo primeiro',
         logoFootnote:
             'Trocar ou remover o logo não altera as fotos anteriores.',
     },

@@ -174,7 +174,7 @@ export const ru: Translation = {
         storageSection: 'Память',
         usedSpace: 'Фото занимают {{size}}',
         freeSpace: 'На телефоне свободно {{size}}',
-        stampedPhotos: 'Фото',
+        stampedPhotos: 'Со штампом',
         originals: 'Оригиналы',
         removeOriginals: 'Удалить оригиналы',
         removeOriginalsHint: 'Освободится {{size}}',
@@ -927,7 +927,6 @@ export const ru: Translation = {
         changeLogo: 'Заменить логотип',
         removeLogo: 'Удалить логотип',
         showOnStamp: 'Логотип на штампе',
-        logoRequired: 'Сначала добавьте логотип',
         logoFootnote:
             'Замена или удаление логотипа не затронет уже снятые фото.',
     },

@@ -167,7 +167,7 @@ export const ta: Translation = {
         storageSection: 'சேமிப்பகம்',
         usedSpace: 'படங்கள் பயன்படுத்துவது {{size}}',
         freeSpace: 'இந்த மொபைலில் {{size}} காலியாக உள்ளது',
-        stampedPhotos: 'படங்கள்',
+        stampedPhotos: 'முத்திரையுடன்',
         originals: 'அசல்கள்',
         removeOriginals: 'அசல்களை அகற்று',
         removeOriginalsHint: '{{size}} காலியாகும்',
@@ -844,7 +844,6 @@ export const ta: Translation = {
         changeLogo: 'லோகோவை மாற்று',
         removeLogo: 'லோகோவை அகற்று',
         showOnStamp: 'முத்திரையில் லோகோ',
-        logoRequired: 'முதலில் லோகோவைச் சேர்க்கவும்',
         logoFootnote: 'லோகோவை மாற்றினாலும் அகற்றினாலும் முந்தைய படங்கள் மாறாது.',
     },
     markup: {

@@ -162,7 +162,7 @@ export const te: Translation = {
         storageSection: 'స్టోరేజ్',
         usedSpace: 'ఫోటోలు {{size}} వాడుతున్నాయి',
         freeSpace: 'ఈ ఫోన్‌లో {{size}} ఖాళీ',
-        stampedPhotos: 'ఫోటోలు',
+        stampedPhotos: 'స్టాంప్‌తో',
         originals: 'ఒరిజినల్స్',
         removeOriginals: 'ఒరిజినల్స్ తీసివేయి',
         removeOriginalsHint: '{{size}} ఖాళీ అవుతుంది',
@@ -806,7 +806,6 @@ export const te: Translation = {
         changeLogo: 'లోగో మార్చు',
         removeLogo: 'లోగో తీసివేయి',
         showOnStamp: 'స్టాంప్‌పై లోగో',
-        logoRequired: 'ముందుగా లోగో జోడించండి',
         logoFootnote: 'లోగో మార్చినా, తీసివేసినా పాత ఫోటోలు మారవు.',
     },
     markup: {

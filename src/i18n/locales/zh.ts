@@ -159,7 +159,7 @@ export const zh: Translation = {
         storageSection: '存储空间',
         usedSpace: '照片占用 {{size}}',
         freeSpace: '本机可用 {{size}}',
-        stampedPhotos: '照片',
+        stampedPhotos: '带水印',
         originals: '原图',
         removeOriginals: '移除原图',
         removeOriginalsHint: '可释放 {{size}}',
@@ -769,7 +769,6 @@ export const zh: Translation = {
         changeLogo: '更换 Logo',
         removeLogo: '移除 Logo',
         showOnStamp: '在水印中显示 Logo',
-        logoRequired: '请先添加 Logo',
         logoFootnote: '更换或移除 Logo 不会影响之前的照片。',
     },
     markup: {

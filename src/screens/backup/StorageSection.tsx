@@ -42,7 +42,7 @@ export function StorageSection(): ReactNode {
         {
             label: t('backup.originals'),
             byteCount: usage.originalByteCount,
-            color: colors.inversePrimary,
+            color: colors.tertiary,
         },
         {
             label: t('navigation.recycleBin'),

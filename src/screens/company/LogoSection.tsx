@@ -107,16 +107,16 @@ export function LogoSection(): ReactNode {
                     />
                 )}
             </View>
-            <SwitchRow
-                icon="stamper"
-                title={t('company.showOnStamp')}
-                description={logoPath === null && t('company.logoRequired')}
-                disabled={logoPath === null}
-                value={showLogo && logoPath !== null}
-                onValueChange={(value) => {
-                    updateSettings({ showLogo: value })
-                }}
-            />
+            {logoPath !== null && (
+                <SwitchRow
+                    icon="stamper"
+                    title={t('company.showOnStamp')}
+                    value={showLogo}
+                    onValueChange={(value) => {
+                        updateSettings({ showLogo: value })
+                    }}
+                />
+            )}
         </Section>
     )
 }

@@ -35,10 +35,11 @@ export function FilterChips({
         (category) => category !== 'pending' || hasSyncScan,
     )
     const scopeName = filter.projectName ?? filter.directoryName
+    const isWholeLibrary = scopeName === undefined && !filter.query
     const labels: Record<PhotoCategory, string> = {
         all: t('gallery.all'),
         pending:
-            unsyncedCount > 0
+            unsyncedCount > 0 && isWholeLibrary
                 ? t('gallery.pendingWithCount', { total: unsyncedCount })
                 : t('photoGrid.pendingSync'),
         imported: t('gallery.imported'),

@@ -63,7 +63,7 @@ export function IntegrityCard({ photo }: IntegrityCardProps): ReactNode {
                         />
                     </View>
                     <View style={styles.text}>
-                        <Text variant="titleMedium" style={{ color }}>
+                        <Text variant="titleSmall" style={{ color }}>
                             {t(`integrity.${state}.title`)}
                         </Text>
                         <Text variant="bodySmall" style={{ color }}>
@@ -98,9 +98,10 @@ const styles = StyleSheet.create({
     content: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 16,
+        gap: 12,
         minHeight: 56,
-        paddingHorizontal: 16,
+        paddingStart: 16,
+        paddingEnd: 8,
         paddingVertical: 8,
     },
     text: { flex: 1 },

@@ -33,7 +33,11 @@ export function ReminderRow({
             leading={photo && <PhotoThumbnail photo={photo} size={56} />}
             action={
                 <HeaderAction
-                    icon={reminder.state === 'fired' ? 'check' : 'close'}
+                    icon={
+                        reminder.state === 'fired'
+                            ? 'check'
+                            : 'trash-can-outline'
+                    }
                     label={t('reminders.remove', { name })}
                     onPress={onRemove}
                 />

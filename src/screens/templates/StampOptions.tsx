@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -16,6 +16,16 @@ import {
 import { getTextDirection } from '../../domain/languages'
 import { WEATHER_LAYOUTS, type StampSettings } from '../../domain/stampSettings'
 
+/** Has an icon in both states, so that toggling it does not move the chips after it. */
+function VisibilityChip(props: ComponentProps<typeof ToggleChip>): ReactNode {
+    return (
+        <ToggleChip
+            {...props}
+            icon={props.isSelected ? 'check' : 'eye-off-outline'}
+        />
+    )
+}
+
 interface SlotChipProps {
     readonly label: string
     readonly settingName: Extract<keyof StampSettings, `show${string}`>
@@ -27,7 +37,7 @@ function SlotChip({ label, settingName, disabled }: SlotChipProps): ReactNode {
     const updateSettings = useSettingsUpdater()
 
     return (
-        <ToggleChip
+        <VisibilityChip
             label={label}
             isSelected={isSelected}
             disabled={disabled}
@@ -44,7 +54,7 @@ function AltitudeChip(): ReactNode {
     const updateSettings = useSettingsUpdater()
 
     return (
-        <ToggleChip
+        <VisibilityChip
             label={t('fields.altitude')}
             isSelected={altitudeMode !== 'off'}
             onPress={() => {
@@ -82,7 +92,7 @@ function LogoChip(): ReactNode {
         )
     }
     return (
-        <ToggleChip
+        <VisibilityChip
             label={t('fields.logo')}
             isSelected={showLogo}
             onPress={() => {

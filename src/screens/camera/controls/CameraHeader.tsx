@@ -28,7 +28,7 @@ export function CameraHeader({ lens }: CameraHeaderProps): ReactNode {
                 onTorchChange={lens.setIsTorchOn}
             />
             <HeaderAction
-                icon={showGrid ? 'grid-off' : 'grid'}
+                icon={showGrid ? 'grid' : 'grid-off'}
                 label={t(showGrid ? 'camera.hideGrid' : 'camera.showGrid')}
                 onPress={() => {
                     updateSettings({ showGrid: !showGrid })

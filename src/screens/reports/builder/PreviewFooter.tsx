@@ -1,11 +1,9 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { Notice } from '../../../components/Notice'
 import { Footnote } from '../../../components/Section'
-import { hasStampedFile, needsSync, type Photo } from '../../../domain/photo'
+import type { Photo } from '../../../domain/photo'
 import { getReportDate } from '../../../domain/reportGroups'
 
 interface PreviewFooterProps {
@@ -21,9 +19,6 @@ export function PreviewFooter({
     const hasUndatedPhoto = photos.some(
         (photo) => getReportDate(photo) === null,
     )
-    const pendingCount = photos.filter(
-        (photo) => needsSync(photo) && hasStampedFile(photo),
-    ).length
 
     return (
         <View style={styles.footer}>
@@ -36,20 +31,6 @@ export function PreviewFooter({
                 label={t('photoImport.action')}
                 onPress={onImport}
             />
-            {pendingCount > 0 && (
-                <Notice
-                    icon="cloud-sync-outline"
-                    text={t('reportBuilder.pendingSync', {
-                        count: pendingCount,
-                    })}
-                    action={{
-                        label: t('navigation.syncScan'),
-                        onPress: () => {
-                            router.navigate('/sync-scan')
-                        },
-                    }}
-                />
-            )}
         </View>
     )
 }

@@ -23,6 +23,7 @@ import { ActiveDraftGuard, type DraftProps } from './ActiveDraftGuard'
 import { BuilderHeader } from './BuilderHeader'
 import { DraftForm } from './DraftForm'
 import { ExportFooter } from './ExportFooter'
+import { PendingSyncNotice } from './PendingSyncNotice'
 import { PreviewFooter } from './PreviewFooter'
 import {
     BuilderSelectionHeader,
@@ -108,11 +109,14 @@ function ReportBuilder({ draft }: DraftProps): ReactNode {
                 onPhotoLongPress={selection.togglePhoto}
                 onSectionToggle={selection.togglePhotos}
                 header={
-                    <DraftForm
-                        draft={draft}
-                        errors={errors}
-                        excludedCount={excludedCount}
-                    />
+                    <>
+                        <DraftForm
+                            draft={draft}
+                            errors={errors}
+                            excludedCount={excludedCount}
+                        />
+                        <PendingSyncNotice photos={previewPhotos} />
+                    </>
                 }
                 footer={
                     <PreviewFooter

@@ -127,13 +127,9 @@ export function DraftCard({
 }: DraftCardProps): ReactNode {
     const { t } = useTranslation()
     const title = draft.title.trim() || t('pdf.defaultTitle')
-    const descriptionLines = [
-        joinParts([
-            draft.projectName,
-            t(`reportBuilder.filters.${draft.filter.type}`),
-        ]),
-        t('reports.draft'),
-    ]
+    const descriptionLines = [draft.projectName, t('reports.draft')].filter(
+        Boolean,
+    )
 
     return (
         <Section>
