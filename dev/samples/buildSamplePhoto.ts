@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays'
 import { subSeconds } from 'date-fns/subSeconds'
 import { getUtcOffsetMinutes } from '../../src/domain/dateTime'
 import type { Photo } from '../../src/domain/photo'
-import { buildLocation, buildPhoto } from '../../test/builders'
+import { buildLocation, buildPhoto } from '../../test/builders/photos'
 import { SCENES } from '../scenes/scenes'
 import { getSampleSubject, SAMPLE_SUBJECTS } from './sampleSubjects'
 

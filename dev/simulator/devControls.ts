@@ -3,9 +3,9 @@ import type { Language } from '../../src/domain/languages'
 import type { Photo } from '../../src/domain/photo'
 import { getAllPhotos } from '../../src/domain/photoLibrary'
 import type { Dependencies } from '../../src/workflows/dependencies'
-import { changeLanguage } from '../../src/workflows/language'
-import { refreshPermissions } from '../../src/workflows/permissions'
-import { resumeRendering } from '../../src/workflows/startup'
+import { resumeRendering } from '../../src/workflows/recovery/resumeRendering'
+import { changeLanguage } from '../../src/workflows/settings/language'
+import { refreshPermissions } from '../../src/workflows/settings/permissions'
 import {
     loadSampleLibrary,
     type SampleLibraryOptions,

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import { createFakeBilling } from '../../test/fakeBilling'
+import { createFakeBilling } from '../../test/fakes/fakeBilling'
 import { createFakeCompassSource } from '../fakes/fakeCompassSource'
 import { createFakeLocationSource } from '../fakes/fakeLocationSource'
 import { createFakeNetworkMonitor } from '../fakes/fakeNetworkMonitor'

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { renderApp } from '../../test/renderApp'
+import { renderApp } from '../../test/harness/renderApp'
 import type { PurchaseResult } from '../services/billing'
 
 const BANNER_TEXT = 'Support Trigpoint with one purchase'

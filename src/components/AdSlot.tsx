@@ -3,8 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
-import { useStore } from 'zustand'
 import { useDependencies } from '../context/DependenciesContext'
+import { useHasAdRemovalEntitlement } from '../context/useHasAdRemovalEntitlement'
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, useAppTheme } from '../theme/theme'
 
 /** Keeps the banner from covering the screen at a large text size. */
@@ -14,11 +14,8 @@ const MAX_FONT_SCALE = 1.3
 export function AdSlot(): ReactNode {
     const { t } = useTranslation()
     const { colors } = useAppTheme()
-    const { billing, installationStore } = useDependencies()
-    const hasEntitlement = useStore(
-        installationStore,
-        (state) => state.hasAdRemovalEntitlement,
-    )
+    const { billing } = useDependencies()
+    const hasEntitlement = useHasAdRemovalEntitlement()
 
     if (billing === null || hasEntitlement) {
         return null

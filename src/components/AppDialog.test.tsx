@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Platform } from 'react-native'
-import { pressButton } from '../../test/cameraActions'
-import { renderApp } from '../../test/renderApp'
+import { pressButton } from '../../test/actions/userActions'
+import { renderApp } from '../../test/harness/renderApp'
 
 async function openDialog() {
     const { user } = await renderApp({ route: '/projects' })

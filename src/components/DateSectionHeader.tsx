@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import { useCurrentDate } from '../context/useCurrentDate'
 import { useLanguage } from '../context/useLanguage'
-import { formatDate, MS_PER_DAY } from '../domain/dateTime'
+import { formatDate, getEpochDay } from '../domain/dateTime'
 import type { Language } from '../domain/languages'
 import { joinParts } from '../domain/text'
 import type { DateSectionColors } from '../theme/palette'
@@ -23,10 +23,6 @@ interface DateSectionHeaderProps {
         readonly isChecked: boolean
         readonly onToggle: () => void
     }
-}
-
-function getEpochDay(date: string): number {
-    return Date.parse(date) / MS_PER_DAY
 }
 
 /** The colors depend on `date` alone, so a day keeps them under every filter. */

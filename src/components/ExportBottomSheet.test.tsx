@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../test/builders'
-import { pressButton } from '../../test/cameraActions'
-import { advanceTime, renderApp } from '../../test/renderApp'
+import { pressButton } from '../../test/actions/userActions'
+import { buildPhoto } from '../../test/builders/photos'
+import { advanceTime, renderApp } from '../../test/harness/renderApp'
 import type { Photo } from '../domain/photo'
 
 const ZIP_BUTTON_NAME = /Photos \(ZIP\)/
@@ -21,7 +21,7 @@ async function openExportSheet(overrides?: Partial<Photo>) {
     await pressButton(user, 'Export')
     return {
         ...services,
-        pressAndSettle: async (name: string | RegExp) => {
+        pressButtonAndAdvanceTime: async (name: string | RegExp) => {
             await pressButton(user, name)
             await advanceTime()
         },
@@ -35,9 +35,10 @@ describe('ExportBottomSheet', () => {
         [/KMZ/, 'application/vnd.google-earth.kmz'],
         [/GeoJSON/, 'application/geo+json'],
     ])('shares %s as %s and closes', async (name, mimeType) => {
-        const { fileSharer, pressAndSettle } = await openExportSheet()
+        const { fileSharer, pressButtonAndAdvanceTime } =
+            await openExportSheet()
 
-        await pressAndSettle(name)
+        await pressButtonAndAdvanceTime(name)
 
         expect(fileSharer.sharedFiles).toMatchObject([{ mimeType }])
         expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen()
@@ -51,24 +52,25 @@ describe('ExportBottomSheet', () => {
     })
 
     it('names a missing picture before it shares', async () => {
-        const { fileSharer, fileSystem, pressAndSettle } =
+        const { fileSharer, fileSystem, pressButtonAndAdvanceTime } =
             await openExportSheet()
         fileSystem.deleteFile('Photos/Bridge/Bridge_1.jpg')
 
-        await pressAndSettle(ZIP_BUTTON_NAME)
+        await pressButtonAndAdvanceTime(ZIP_BUTTON_NAME)
         expect(
             screen.getByText(/only the details are listed: Bridge_1$/),
         ).toBeOnTheScreen()
-        await pressAndSettle('Share')
+        await pressButtonAndAdvanceTime('Share')
 
         expect(fileSharer.sharedFiles).toHaveLength(1)
     })
 
     it('states the space that a refused export needs', async () => {
-        const { fileSystem, pressAndSettle } = await openExportSheet()
+        const { fileSystem, pressButtonAndAdvanceTime } =
+            await openExportSheet()
         fileSystem.disk.availableBytes = 1_000_000
 
-        await pressAndSettle(ZIP_BUTTON_NAME)
+        await pressButtonAndAdvanceTime(ZIP_BUTTON_NAME)
 
         expect(
             screen.getByText(/^This needs 50 MB of free space/),
@@ -76,14 +78,14 @@ describe('ExportBottomSheet', () => {
     })
 
     it('returns to the formats after Cancel', async () => {
-        const { fileSharer, fileSystem, pressAndSettle } =
+        const { fileSharer, fileSystem, pressButtonAndAdvanceTime } =
             await openExportSheet()
         jest.spyOn(fileSystem, 'readBytes').mockReturnValue(
             new Promise(() => undefined),
         )
-        await pressAndSettle(ZIP_BUTTON_NAME)
+        await pressButtonAndAdvanceTime(ZIP_BUTTON_NAME)
 
-        await pressAndSettle('Cancel')
+        await pressButtonAndAdvanceTime('Cancel')
 
         expect(
             screen.getByRole('button', { name: ZIP_BUTTON_NAME }),

@@ -12,12 +12,10 @@ import {
     exportPhotos,
     type ExportFormat,
 } from '../workflows/exports/exportPhotos'
-import {
-    InsufficientStorageError,
-    type ExportResult,
-} from '../workflows/exports/writeArchives'
+import type { ExportResult } from '../workflows/exports/writeArchives'
+import { InsufficientStorageError } from '../workflows/storage/freeSpace'
 import { AppBottomSheet } from './AppBottomSheet'
-import { ExportResultSheet } from './ExportResultSheet'
+import { ExportResultBottomSheet } from './ExportResultBottomSheet'
 import { ListRow } from './ListRow'
 import { Notice } from './Notice'
 import { ProgressDialog } from './ProgressDialog'
@@ -100,7 +98,7 @@ export function ExportBottomSheet({
         )
     }
     if (finishedExport) {
-        return <ExportResultSheet {...finishedExport} onClose={onClose} />
+        return <ExportResultBottomSheet {...finishedExport} onClose={onClose} />
     }
 
     const hasPosition = photos.some(getVisibleLocation)

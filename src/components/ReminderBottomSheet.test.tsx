@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
-import { buildPhoto } from '../../test/builders'
-import { pressButton } from '../../test/cameraActions'
-import { createFakeServices } from '../../test/createFakeServices'
-import { getPendingNotifications } from '../../test/reminderFixtures'
-import { renderApp } from '../../test/renderApp'
+import { pressButton } from '../../test/actions/userActions'
+import { buildPhoto } from '../../test/builders/photos'
+import { getPendingNotifications } from '../../test/builders/reminders'
+import { createFakeServices } from '../../test/fakes/createFakeServices'
+import { renderApp } from '../../test/harness/renderApp'
 import type { PermissionStatus } from '../domain/permissions'
 
 async function openSheet(notifications: PermissionStatus = 'granted') {

@@ -18,7 +18,7 @@ interface TextInputDialogProps extends Readonly<
     readonly maxGraphemeCount?: number
     /** Returns the error to show for the trimmed text, or `null` if it is valid. */
     readonly validateText?: (text: string) => string | null
-    readonly getHelperText?: (text: string) => string
+    readonly helperText?: string
     /** Receives the trimmed text. The dialog closes when it resolves and keeps the text if it rejects. */
     readonly onSave: (text: string) => Promise<unknown>
     readonly onClose: () => void
@@ -30,7 +30,6 @@ export function TextInputDialog({
     initialText,
     maxGraphemeCount,
     validateText,
-    getHelperText,
     onSave,
     onClose,
     ...fieldProps
@@ -112,7 +111,6 @@ export function TextInputDialog({
                 surface="dialog"
                 value={text}
                 maxGraphemeCount={maxGraphemeCount}
-                helperText={getHelperText?.(text.trim())}
                 errorText={errorText}
                 onChangeText={(nextText) => {
                     setText(nextText)

@@ -1,13 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import type { Unsubscribe } from '../services/subscription'
-
-function subscribeToAppState(onChange: () => void): Unsubscribe {
-    const subscription = AppState.addEventListener('change', onChange)
-    return () => {
-        subscription.remove()
-    }
-}
+import { subscribeToAppState } from './subscribeToAppState'
 
 /** iOS reports `inactive` under a system prompt, while the screen is still visible. */
 function isAppVisible(): boolean {

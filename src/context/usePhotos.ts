@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 import type { Photo } from '../domain/photo'
-import type { PhotoLibrary } from '../domain/photoLibrary'
+import { selectUnsyncedPhotos, type PhotoLibrary } from '../domain/photoLibrary'
 import { useDependencies } from './DependenciesContext'
 
 /** @param selectValue Must return a stable reference for an unchanged library; see `createPhotoSelector`. */
@@ -14,4 +14,12 @@ export function usePhotoLibrary<Value>(
 export function usePhoto(id: string): Photo | undefined {
     const { photoStore } = useDependencies()
     return useStore(photoStore, () => photoStore.getPhoto(id))
+}
+
+export function useIsLibraryLoaded(): boolean {
+    return usePhotoLibrary((library) => library.isFullyLoaded)
+}
+
+export function useUnsyncedCount(): number {
+    return usePhotoLibrary((library) => selectUnsyncedPhotos(library).length)
 }

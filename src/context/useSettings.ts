@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 import type { Settings } from '../domain/settings'
 import type { StampSettings } from '../domain/stampSettings'
-import { getStampSettings } from '../workflows/getStampSettings'
+import { getStampSettings } from '../workflows/settings/getStampSettings'
 import { useDependencies } from './DependenciesContext'
 import { useErrorReporter } from './useErrorReporter'
 

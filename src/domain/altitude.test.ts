@@ -1,4 +1,4 @@
-import { buildFix } from '../../test/buildFix'
+import { buildFix } from '../../test/builders/fixes'
 import { convertFixToLocation, deriveAltitudes } from './altitude'
 import type { LocationFix } from './location'
 

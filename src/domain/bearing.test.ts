@@ -1,6 +1,6 @@
 import { computeBearing, type CompassReading } from './bearing'
-import type { Vector3 } from './location'
 import { RADIANS_PER_DEGREE } from './number'
+import type { Vector3 } from './vectors'
 
 interface Attitude {
     /** Magnetic direction of the back camera. */

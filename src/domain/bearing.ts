@@ -1,5 +1,6 @@
-import type { Bearing, Vector3 } from './location'
+import type { Bearing } from './location'
 import { RADIANS_PER_DEGREE } from './number'
+import type { Vector3 } from './vectors'
 
 const MAX_PITCH_DEGREES = 70
 /** The Earth's field is within this range everywhere; a value outside it indicates interference. */

@@ -139,3 +139,8 @@ export function formatUtcOffset(utcOffsetMinutes: number): string {
         .replace(':00', '')
     return `UTC${shortOffset}`
 }
+
+/** The number of days from 1970-01-01 to `calendarDate`. */
+export function getEpochDay(calendarDate: string): number {
+    return Date.parse(calendarDate) / MS_PER_DAY
+}

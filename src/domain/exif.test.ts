@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import piexif from 'piexifjs'
-import { buildLocation, buildPhoto } from '../../test/builders'
+import { buildLocation, buildPhoto } from '../../test/builders/photos'
 import { encodeFakeJpeg } from '../../test/fakes/fakeJpeg'
 import { readPhotoMetadata } from './exif'
 import { insertExif } from './exifWriter'

@@ -4,7 +4,7 @@ import {
     buildLocation,
     buildPhoto,
     buildStampSettings,
-} from '../../test/builders'
+} from '../../test/builders/photos'
 import { decodeFakeJpeg, encodeFakeJpeg } from '../../test/fakes/fakeJpeg'
 import { createRangeArbitrary, PROPERTY_SEED } from '../../test/propertyTests'
 import { insertExif } from './exifWriter'

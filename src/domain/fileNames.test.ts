@@ -3,7 +3,7 @@ import {
     buildLocation,
     buildPhoto,
     buildStampSettings,
-} from '../../test/builders'
+} from '../../test/builders/photos'
 import { PROPERTY_SEED } from '../../test/propertyTests'
 import {
     appendCollisionSuffix,

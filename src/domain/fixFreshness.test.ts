@@ -1,4 +1,4 @@
-import { buildFix } from '../../test/buildFix'
+import { buildFix } from '../../test/builders/fixes'
 import { acceptFix, isFixFresh } from './fixFreshness'
 
 function buildTimedFix(timestampMs: number, receivedAtMs: number) {

@@ -1,4 +1,4 @@
-import { buildPhoto } from '../../test/builders'
+import { buildPhoto } from '../../test/builders/photos'
 import { formatShortHash, getPhotoHistory } from './integrity'
 import type { Photo } from './photo'
 

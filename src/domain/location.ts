@@ -49,10 +49,3 @@ export const BearingSchema = v.object({
 
 /** The direction of the optical axis, clockwise from north. */
 export type Bearing = v.InferOutput<typeof BearingSchema>
-
-/** Device axes: x to the right edge, y to the top edge, z out of the screen. */
-export interface Vector3 {
-    readonly x: number
-    readonly y: number
-    readonly z: number
-}

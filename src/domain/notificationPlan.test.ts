@@ -1,8 +1,8 @@
-import { TEST_TIMESTAMP } from '../../test/builders'
+import { TEST_TIMESTAMP } from '../../test/builders/photos'
 import {
     buildReminder,
     buildUpcomingReminders,
-} from '../../test/reminderFixtures'
+} from '../../test/builders/reminders'
 import { planNotifications } from './notificationPlan'
 
 const NOW_MS = Date.parse(TEST_TIMESTAMP)

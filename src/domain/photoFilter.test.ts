@@ -1,4 +1,4 @@
-import { buildPhoto, TEST_TIMESTAMP } from '../../test/builders'
+import { buildPhoto, TEST_TIMESTAMP } from '../../test/builders/photos'
 import {
     collectSections,
     createDayFilter,

@@ -1,4 +1,4 @@
-import { TEST_TIMESTAMP } from '../../test/builders'
+import { TEST_TIMESTAMP } from '../../test/builders/photos'
 import { getLocalDateTime } from './dateTime'
 import type { PhotoMetadata } from './exif'
 import { findExceededImportLimit, getImportedFields } from './photoImport'

@@ -1,4 +1,4 @@
-import { buildPhoto } from '../../test/builders'
+import { buildPhoto } from '../../test/builders/photos'
 import type { Photo } from './photo'
 import { indexNextDays, parseSearchTerms, searchPhotoDay } from './photoSearch'
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot'
+import type { Photo } from './photo'
 
 /** A project is identified by its name, which photos and reports store. */
 const ProjectSchema = v.object({
@@ -47,4 +48,14 @@ export function includeReferencedProjects(
         .filter((name) => !storedNames.has(name))
         .map((name) => ({ name, isArchived: false }))
     return [...projects, ...missingProjects]
+}
+
+/** `undefined` if `photos` belong to different projects. */
+export function getCommonProjectName(
+    photos: readonly Photo[],
+): string | null | undefined {
+    const projectName = photos[0]?.projectName
+    return photos.every((photo) => photo.projectName === projectName)
+        ? projectName
+        : undefined
 }

@@ -1,5 +1,5 @@
-import { buildPhoto } from '../../test/builders'
-import { buildReport } from '../../test/reportFixtures'
+import { buildPhoto } from '../../test/builders/photos'
+import { buildReport } from '../../test/builders/reports'
 import type { Report } from './report'
 import {
     applyManualSelection,

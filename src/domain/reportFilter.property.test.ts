@@ -1,11 +1,11 @@
 import fc from 'fast-check'
-import { PROPERTY_SEED } from '../../test/propertyTests'
 import {
     buildAgedPhoto,
     NOW_MS,
     resolvePhotos,
     ROLLING_FILTERS,
-} from '../../test/reportFilterFixtures'
+} from '../../test/builders/reportFilters'
+import { PROPERTY_SEED } from '../../test/propertyTests'
 import { MS_PER_DAY } from './dateTime'
 import type { Photo } from './photo'
 

@@ -4,8 +4,8 @@ import {
     NOW_MS,
     resolvePhotos,
     ROLLING_FILTERS,
-} from '../../test/reportFilterFixtures'
-import { buildReport } from '../../test/reportFixtures'
+} from '../../test/builders/reportFilters'
+import { buildReport } from '../../test/builders/reports'
 import { MS_PER_DAY } from './dateTime'
 import { createReportFilter, resolveReportPhotos } from './reportFilter'
 

@@ -1,11 +1,6 @@
 import { compareCaptureTimes, compareText } from './comparators'
 import type { Photo } from './photo'
-
-export interface ReportGroup {
-    /** `YYYY-MM-DD`, or `null` for the Undated group. */
-    readonly date: string | null
-    readonly photos: readonly Photo[]
-}
+import type { PhotoSection } from './photoFilter'
 
 /** The date under which a report lists `photo`; `null` for an import without an assigned date. */
 export function getReportDate(photo: Photo): string | null {
@@ -15,7 +10,7 @@ export function getReportDate(photo: Photo): string | null {
     )
 }
 
-function compareGroups(first: ReportGroup, second: ReportGroup): number {
+function compareGroups(first: PhotoSection, second: PhotoSection): number {
     if (first.date === null || second.date === null) {
         return first.date === null ? 1 : -1
     }
@@ -23,7 +18,7 @@ function compareGroups(first: ReportGroup, second: ReportGroup): number {
 }
 
 /** Groups are oldest first with Undated last. Photos within a group are in capture order. */
-export function groupReportPhotos(photos: readonly Photo[]): ReportGroup[] {
+export function groupReportPhotos(photos: readonly Photo[]): PhotoSection[] {
     const sortedPhotos = [...photos].sort(compareCaptureTimes)
     const photosByDate = new Map<string | null, Photo[]>()
     for (const photo of sortedPhotos) {

@@ -1,5 +1,5 @@
-import { buildCompletePhoto } from '../../test/buildCompletePhoto'
-import { buildLocation, TEST_TIMESTAMP } from '../../test/builders'
+import { buildCompletePhoto } from '../../test/builders/completePhoto'
+import { buildLocation, TEST_TIMESTAMP } from '../../test/builders/photos'
 import { createI18n } from '../i18n/i18n'
 import type { Photo } from './photo'
 import { buildStampContent } from './stampContent'

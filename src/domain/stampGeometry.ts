@@ -1,10 +1,6 @@
 import type { PixelSize } from './photo'
 import type { TemplateLayout } from './stampSettings'
-
-export interface Vector2 {
-    readonly x: number
-    readonly y: number
-}
+import type { Vector2 } from './vectors'
 
 /** How the live stamp lies on the portrait preview. */
 export interface StampGeometry {

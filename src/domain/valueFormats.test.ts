@@ -2,7 +2,7 @@ import {
     buildPhoto,
     buildStampSettings,
     TEST_TIMESTAMP,
-} from '../../test/builders'
+} from '../../test/builders/photos'
 import { createI18n } from '../i18n/i18n'
 import {
     formatAccuracy,

@@ -1,6 +1,6 @@
 import { parse } from 'papaparse'
-import { buildLocation, buildStampSettings } from '../../test/builders'
-import { buildExportPhoto, SAMPLE_SENTENCES } from '../../test/exportFixtures'
+import { buildExportPhoto, SAMPLE_SENTENCES } from '../../test/builders/exports'
+import { buildLocation, buildStampSettings } from '../../test/builders/photos'
 import type { Photo } from '../domain/photo'
 import { buildCsv } from './csv'
 import { buildExportRow } from './exportRow'

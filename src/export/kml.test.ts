@@ -1,5 +1,5 @@
-import { buildStampSettings } from '../../test/builders'
-import { buildExportPhoto } from '../../test/exportFixtures'
+import { buildExportPhoto } from '../../test/builders/exports'
+import { buildStampSettings } from '../../test/builders/photos'
 import type { Photo } from '../domain/photo'
 import { createI18n } from '../i18n/i18n'
 import { buildKml } from './kml'

@@ -1,8 +1,8 @@
-import { buildPhoto } from '../../test/builders'
+import { buildPhoto } from '../../test/builders/photos'
 import {
     createFakeServices,
     type FakeServices,
-} from '../../test/createFakeServices'
+} from '../../test/fakes/createFakeServices'
 import { serializeValue } from '../db/format'
 import type { Photo } from '../domain/photo'
 import { getAllPhotos } from '../domain/photoLibrary'

@@ -2,7 +2,7 @@ import {
     captureAndRender,
     restartPipeline,
     startPipeline,
-} from '../../test/pipelineActions'
+} from '../../test/actions/pipelineActions'
 import { loadAppState } from './startup'
 
 it('keeps the temporary files of a running workflow when the app remounts', async () => {

@@ -1,19 +1,16 @@
-import { needsRender } from '../domain/photo'
-import {
-    createPhotoSelector,
-    selectDeletedPhotos,
-} from '../domain/photoLibrary'
+import { selectDeletedPhotos } from '../domain/photoLibrary'
 import { TEMPORARY_DIRECTORY } from '../domain/storagePaths'
 import { archiveSequenceCounters } from './capture/sequenceNumbers'
 import type { Dependencies } from './dependencies'
-import { applyLanguage } from './language'
 import { purgeExpiredPhotos } from './library/purgePhotos'
-import { refreshPermissions } from './permissions'
 import { recoverPhotos } from './recovery/recoverPhotos'
 import { replayJournal } from './recovery/replayJournal'
-import { renderPhoto } from './render/renderPhoto'
-
-const selectUnrenderedPhotos = createPhotoSelector(needsRender)
+import {
+    resumeRendering,
+    selectUnrenderedPhotos,
+} from './recovery/resumeRendering'
+import { applyLanguage } from './settings/language'
+import { refreshPermissions } from './settings/permissions'
 
 /** Loads, once, what the first screen needs. Its duration does not depend on the library size. */
 export async function loadAppState(dependencies: Dependencies): Promise<void> {
@@ -37,18 +34,6 @@ export async function loadAppState(dependencies: Dependencies): Promise<void> {
     ])
     await applyLanguage(dependencies)
     dependencies.startupStore.setState({ isLoaded: true })
-}
-
-/** Finishes the transactions and renders that a kill, a full disk or the background interrupted. */
-export async function resumeRendering(
-    dependencies: Dependencies,
-): Promise<void> {
-    const { logger, photoStore } = dependencies
-    await replayJournal(dependencies)
-    await photoStore.waitForAllShards()
-    for (const { id } of selectUnrenderedPhotos(photoStore.getState())) {
-        await renderPhoto(dependencies, id).catch(logger.logError)
-    }
 }
 
 /** Fills the selectors' caches as the shards arrive, so that no later step filters every record in one task. */

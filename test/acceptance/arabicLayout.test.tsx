@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { ar } from '../../src/i18n/locales/ar'
-import { pressButton } from '../cameraActions'
-import { advanceTime, renderApp } from '../renderApp'
+import { pressButton } from '../actions/userActions'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 /** Chooses Arabic in the settings, then starts the app again, as the reload does. */
 async function openCameraInArabic() {

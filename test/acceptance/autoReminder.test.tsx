@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { getAllPhotos } from '../../src/domain/photoLibrary'
-import { pressButton, takePhoto } from '../cameraActions'
-import { advanceTime, renderApp } from '../renderApp'
+import { pressButton, takePhoto } from '../actions/userActions'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 async function takePhotoWithReminder() {
     const app = await renderApp()

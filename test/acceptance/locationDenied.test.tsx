@@ -1,8 +1,8 @@
-import { renderApp } from '../renderApp'
+import { takePhoto } from '../actions/userActions'
+import { createFakeServices } from '../fakes/createFakeServices'
 import { getAllPhotos } from '../../src/domain/photoLibrary'
 import { getStampedPath } from '../../src/domain/storagePaths'
-import { takePhoto } from '../cameraActions'
-import { createFakeServices } from '../createFakeServices'
+import { renderApp } from '../harness/renderApp'
 
 describe('location denied', () => {
     it('saves the photo and stamps "Location unavailable"', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
-import { pressButton, takePhoto } from '../cameraActions'
-import { createFakeServices } from '../createFakeServices'
-import { advanceTime, renderApp } from '../renderApp'
+import { pressButton, takePhoto } from '../actions/userActions'
+import { createFakeServices } from '../fakes/createFakeServices'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 async function captureOffline() {
     const services = createFakeServices()

@@ -1,10 +1,10 @@
-import { advanceTime, renderApp } from '../renderApp'
 import {
     pressButton,
     pressShutter,
     seedSavedNotes,
     takePhoto,
-} from '../cameraActions'
+} from '../actions/userActions'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 describe('permanent and dynamic notes', () => {
     it('stamps the permanent note on both photos and the chosen saved note on the second', async () => {

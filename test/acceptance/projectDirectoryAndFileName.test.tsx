@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton, takePhoto } from '../cameraActions'
-import { renderApp } from '../renderApp'
+import { pressButton, takePhoto } from '../actions/userActions'
+import { renderApp } from '../harness/renderApp'
 
 describe('project directory and file name', () => {
     it('stores two photos as Bridge/Bridge_1 and Bridge/Bridge_2', async () => {

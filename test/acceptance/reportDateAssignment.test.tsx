@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '../cameraActions'
-import { advanceTime, renderApp } from '../renderApp'
-import { buildPickedPhoto } from '../reportFixtures'
+import { pressButton } from '../actions/userActions'
+import { buildPickedPhoto } from '../builders/reports'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 async function importAndSelectPhotos() {
     const app = await renderApp({

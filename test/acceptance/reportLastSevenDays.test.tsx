@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../builders'
-import { pressButton } from '../cameraActions'
-import { advanceTime, renderApp } from '../renderApp'
+import { pressButton } from '../actions/userActions'
+import { buildPhoto } from '../builders/photos'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 describe('last 7 days filter', () => {
     it("lists today's photo but not the one from 10 days ago", async () => {

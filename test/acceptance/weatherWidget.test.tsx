@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { JsonElement } from 'test-renderer'
-import { pressButton, takePhoto } from '../cameraActions'
-import { advanceTime, renderApp } from '../renderApp'
+import { pressButton, takePhoto } from '../actions/userActions'
+import { advanceTime, renderApp } from '../harness/renderApp'
 
 function collectTexts(node: JsonElement | string): string[] {
     return typeof node === 'string'

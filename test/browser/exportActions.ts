@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import type { ReportOptions } from '../../src/domain/report'
-import { REPORT_OPTIONS } from '../exportFixtures'
+import { REPORT_OPTIONS } from '../builders/exports'
 import type { AppDriver } from './appDriver'
 
 /** Selects the first `photoCount` photos in the gallery and opens the export sheet. */

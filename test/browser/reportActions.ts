@@ -1,14 +1,10 @@
-import type { Locator, Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import type { Point } from '../../src/domain/markup'
 import type { AppDriver } from './appDriver'
-import { getBoundingBox } from './touch'
+import { getBoundingBox, getButton } from './locators'
 
 export const IMPORT_FIXTURE_DIRECTORY = 'test/fixtures/imports'
 const IMPORT_TIMEOUT_MS = 120_000
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-    return page.getByRole('button', { name, exact: true })
-}
 
 export async function importFixtures(
     page: Page,

@@ -1,29 +1,13 @@
 import type { Locator, Page } from '@playwright/test'
-
-interface Point {
-    readonly x: number
-    readonly y: number
-}
+import type { Vector2 } from '../../src/domain/vectors'
+import { getCenter } from './locators'
 
 interface TouchPath {
-    readonly start: Point
-    readonly translation: Point
+    readonly start: Vector2
+    readonly translation: Vector2
 }
 
 const STEP_COUNT = 12
-
-export async function getBoundingBox(locator: Locator) {
-    const box = await locator.boundingBox()
-    if (!box) {
-        throw new Error('locator must be visible, received no bounding box')
-    }
-    return box
-}
-
-export async function getCenter(locator: Locator): Promise<Point> {
-    const { x, y, width, height } = await getBoundingBox(locator)
-    return { x: x + width / 2, y: y + height / 2 }
-}
 
 /** Moves one pointer along each path and resolves with a function that ends the touch. */
 export async function moveTouches(page: Page, paths: readonly TouchPath[]) {
@@ -48,7 +32,7 @@ export async function moveTouches(page: Page, paths: readonly TouchPath[]) {
     }
 }
 
-export async function dragElement(locator: Locator, translation: Point) {
+export async function dragElement(locator: Locator, translation: Vector2) {
     const start = await getCenter(locator)
     const endTouches = await moveTouches(locator.page(), [
         { start, translation },

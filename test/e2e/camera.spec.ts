@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from '../browser/fixtures'
+import { getBoundingBox } from '../browser/locators'
 import { LARGE_PHONE, SMALL_PHONE } from '../browser/phones'
-import { dragElement, getBoundingBox, pinchElement } from '../browser/touch'
+import { dragElement, pinchElement } from '../browser/touch'
 
 function getStampPanel(page: Page) {
     return page.getByRole('button', { name: 'Move or resize the stamp' })

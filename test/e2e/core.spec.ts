@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test'
 import type { AppDriver } from '../browser/appDriver'
 import { listPdfImages, readPdfPages, runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { getButton, IMPORT_FIXTURE_DIRECTORY } from '../browser/reportActions'
+import { getButton } from '../browser/locators'
+import { IMPORT_FIXTURE_DIRECTORY } from '../browser/reportActions'
 
 async function takePhoto(page: Page, app: AppDriver, note: string) {
     await expect(page.getByTestId('live-stamp')).toContainText('Bridge Street')

@@ -3,7 +3,7 @@ import type { Settings } from '../../src/domain/settings'
 import type { AppDriver } from '../browser/appDriver'
 import { runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { getButton } from '../browser/reportActions'
+import { getButton } from '../browser/locators'
 
 test.use({ timezoneId: 'Asia/Kolkata' })
 

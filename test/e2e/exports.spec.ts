@@ -10,7 +10,7 @@ import {
 } from '../browser/exportActions'
 import { listPdfImages, readPdfPages, runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { buildLocation, buildStampSettings } from '../builders'
+import { buildLocation, buildStampSettings } from '../builders/photos'
 
 const SAMPLES = {
     photoCount: 3,

@@ -1,5 +1,6 @@
 import { expect, test } from '../browser/fixtures'
-import { dragElement, getBoundingBox, pinchElement } from '../browser/touch'
+import { getBoundingBox } from '../browser/locators'
+import { dragElement, pinchElement } from '../browser/touch'
 
 test('scrolling reaches the oldest photo with at most 80 tiles mounted', async ({
     app,

@@ -1,7 +1,8 @@
 import { getStampedPath } from '../../src/domain/storagePaths'
 import { expect, test } from '../browser/fixtures'
+import { getButton } from '../browser/locators'
 import { readPixelColors } from '../browser/readPixelColors'
-import { drawOnCanvas, getButton } from '../browser/reportActions'
+import { drawOnCanvas } from '../browser/reportActions'
 
 test('draws a dragged arrow at the same position in the saved JPEG', async ({
     page,

@@ -2,8 +2,8 @@ import { BLOCKS_PER_PAGE_OPTIONS, PAPER_SIZES } from '../../src/domain/report'
 import { exportLibraryPdf } from '../browser/exportActions'
 import { readPdfPages } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { buildLocation } from '../builders'
-import { repeatToLength, SAMPLE_SENTENCES } from '../exportFixtures'
+import { repeatToLength, SAMPLE_SENTENCES } from '../builders/exports'
+import { buildLocation } from '../builders/photos'
 
 /** Ends each long text, so that counting it in the PDF detects a lost end in any script. */
 const END_MARKER = ' END'

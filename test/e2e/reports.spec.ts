@@ -1,13 +1,10 @@
 import { getStampedPath } from '../../src/domain/storagePaths'
 import { readPdfPages } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
+import { getButton } from '../browser/locators'
 import { SMALL_PHONE } from '../browser/phones'
 import { readPixelColors } from '../browser/readPixelColors'
-import {
-    getButton,
-    importFixtures,
-    waitForImport,
-} from '../browser/reportActions'
+import { importFixtures, waitForImport } from '../browser/reportActions'
 
 const LONG_PRESS_MS = 900
 const CORNER_POINTS = [

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test'
 import { listPdfImages } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
+import { getBoundingBox, getButton } from '../browser/locators'
 import { LARGE_PHONE } from '../browser/phones'
-import { getButton } from '../browser/reportActions'
-import { getBoundingBox } from '../browser/touch'
 
 test.use({
     viewport: { width: 1280, height: 940 },

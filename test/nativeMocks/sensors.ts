@@ -1,5 +1,5 @@
 import { Platform } from 'react-native'
-import type { Vector3 } from '../../src/domain/location'
+import type { Vector3 } from '../../src/domain/vectors'
 
 function createMockSensor() {
     const listeners = new Set<(sample: Vector3) => void>()

@@ -3,7 +3,7 @@ import { BLOCKS_PER_PAGE_OPTIONS } from '../../src/domain/report'
 import { exportLibraryPdf, openExportSheet } from '../browser/exportActions'
 import { runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
-import { SAMPLE_SENTENCES } from '../exportFixtures'
+import { SAMPLE_SENTENCES } from '../builders/exports'
 
 test('the export sheet', async ({ app, page }) => {
     const overrides = [

@@ -1,5 +1,6 @@
 import { expect, test } from '../browser/fixtures'
-import { drawOnCanvas, getButton } from '../browser/reportActions'
+import { getButton } from '../browser/locators'
+import { drawOnCanvas } from '../browser/reportActions'
 
 test('markup editor', async ({ page, app }) => {
     const selectOption = (name: string) =>

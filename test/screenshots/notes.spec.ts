@@ -1,6 +1,7 @@
 import { expect, test } from '../browser/fixtures'
+import { getCenter } from '../browser/locators'
 import { setSavedNotes } from '../browser/savedNotes'
-import { getCenter, moveTouches } from '../browser/touch'
+import { moveTouches } from '../browser/touch'
 
 const SAVED_NOTES = [
     'Pump 3',

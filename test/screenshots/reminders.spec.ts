@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { addMinutes } from 'date-fns/addMinutes'
 import { expect, test } from '../browser/fixtures'
-import { buildReminder } from '../reminderFixtures'
+import { buildReminder } from '../builders/reminders'
 
 /** Gives each of the newest photos one reminder, due at an offset from the current time. */
 async function setReminders(

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from '../browser/fixtures'
+import { getButton } from '../browser/locators'
 import {
-    getButton,
     IMPORT_FIXTURE_DIRECTORY,
     importFixtures,
     waitForImport,

@@ -14,7 +14,6 @@ import { purgePhotos } from '../../src/workflows/library/purgePhotos'
 import { restorePhotos } from '../../src/workflows/library/restorePhotos'
 import { saveMarkup } from '../../src/workflows/library/saveMarkup'
 import { runSyncScan } from '../../src/workflows/sync/runSyncScan'
-import { createFakeServices } from '../createFakeServices'
 import {
     ARROW_MARKUP,
     captureAndRender,
@@ -24,7 +23,8 @@ import {
     restartPipeline,
     startPipeline,
     type Pipeline,
-} from '../pipelineActions'
+} from '../actions/pipelineActions'
+import { createFakeServices } from '../fakes/createFakeServices'
 import {
     createFaultInjector,
     FAULT_KINDS,

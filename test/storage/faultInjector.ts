@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../src/services/fileSystem'
 import type { KeyValueStorage } from '../../src/services/keyValueStorage'
-import type { FakeServices } from '../createFakeServices'
+import type { FakeServices } from '../fakes/createFakeServices'
 
 /**
  * `kill`: the operation and all later ones have no effect. `full disk`: the operation fails, as do all

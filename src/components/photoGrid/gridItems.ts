@@ -1,3 +1,4 @@
+import { partitionItems } from '../../domain/partitionItems'
 import type { Photo } from '../../domain/photo'
 import type { PhotoSection } from '../../domain/photoFilter'
 
@@ -18,20 +19,16 @@ export function buildGridItems(
     sections: readonly PhotoSection[],
     columnCount: number,
 ): GridItem[] {
-    return sections.flatMap((section) => {
+    return sections.flatMap((section): GridItem[] => {
         const key = section.date ?? 'undated'
-        const items: GridItem[] = [{ type: 'header', key, section }]
-        for (
-            let index = 0;
-            index < section.photos.length;
-            index += columnCount
-        ) {
-            items.push({
+        const rows = partitionItems(section.photos, { maxCount: columnCount })
+        return [
+            { type: 'header', key, section },
+            ...rows.map((photos, rowIndex): GridItem => ({
                 type: 'row',
-                key: `${key}/${index}`,
-                photos: section.photos.slice(index, index + columnCount),
-            })
-        }
-        return items
+                key: `${key}/${rowIndex}`,
+                photos,
+            })),
+        ]
     })
 }

@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useExactAlarmPermission } from '../../context/useReminderPermissions'
-import { requestPermission } from '../../workflows/permissions'
+import { requestPermission } from '../../workflows/settings/permissions'
 import { Notice } from '../Notice'
 
 interface ReminderPermissionNoticeProps {

@@ -5,7 +5,7 @@ import {
     formatDate,
     formatTime,
     getDeviceDateTime,
-    MS_PER_DAY,
+    getEpochDay,
 } from '../../domain/dateTime'
 
 /** Returns a formatter for the device's time zone: "Tomorrow, 09:00" or "Mon, 11 Jan 2027, 09:00". */
@@ -21,8 +21,7 @@ export function useReminderTimeFormatter(): (fireAt: Date | string) => string {
 
     return (fireAt) => {
         const { date, time } = getDeviceDateTime(new Date(fireAt))
-        const dayOffset =
-            (Date.parse(date) - Date.parse(currentDate)) / MS_PER_DAY
+        const dayOffset = getEpochDay(date) - getEpochDay(currentDate)
         return t('reminders.dateTime', {
             date:
                 labelByDayOffset.get(dayOffset) ??

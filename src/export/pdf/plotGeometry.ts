@@ -3,20 +3,16 @@ import type { Coordinates } from '../../domain/location'
 import { RADIANS_PER_DEGREE } from '../../domain/number'
 import type { UnitSystem } from '../../domain/stampSettings'
 import { METERS_PER_FOOT } from '../../domain/valueFormats'
+import type { Vector2 } from '../../domain/vectors'
 
 const METERS_PER_MILE = 1609.344
 /** Limits the zoom, so that GPS noise at one position does not fill the plot. */
 const MIN_METERS_PER_POINT = 0.15
 
-export interface Point {
-    readonly x: number
-    readonly y: number
-}
-
 interface Projection {
     readonly metersPerPoint: number
     /** The offset from the plot's center in points; y increases southwards. */
-    readonly projectPosition: (position: Coordinates) => Point
+    readonly projectPosition: (position: Coordinates) => Vector2
 }
 
 interface ScaleBar {

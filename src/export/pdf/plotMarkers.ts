@@ -1,5 +1,5 @@
 import { partitionItems } from '../../domain/partitionItems'
-import type { Point } from './plotGeometry'
+import type { Vector2 } from '../../domain/vectors'
 import { estimateTextWidth } from './textMetrics'
 
 export const MARKER_HEIGHT = 19
@@ -14,13 +14,13 @@ interface NumberRange {
     last: number
 }
 
-interface NumberedPoint extends Point {
+interface NumberedPoint extends Vector2 {
     readonly number: number
     readonly isMocked: boolean
 }
 
 /** One or more photos, drawn at their centroid. */
-export interface Marker extends Point {
+export interface Marker extends Vector2 {
     readonly points: readonly NumberedPoint[]
     readonly label: string
     readonly width: number

@@ -1,10 +1,11 @@
 import { getVisibleLocation } from '../../domain/photo'
+import type { Vector2 } from '../../domain/vectors'
 import { PALETTES, WARNING_COLORS } from '../../theme/palette'
 import { escapeText } from '../escapeText'
 import type { ExportPhoto } from '../exportPhoto'
 import { createColumn, createText, type Box } from './boxes'
 import type { ReportContext } from './pageLayout'
-import { chooseScaleBar, createProjection, type Point } from './plotGeometry'
+import { chooseScaleBar, createProjection } from './plotGeometry'
 import {
     clusterPoints,
     MARKER_FONT,
@@ -21,7 +22,7 @@ const MAX_EXACT_METERS_PER_POINT = 1000
 
 const colors = PALETTES.light
 
-function drawText(text: string, { x, y }: Point, color: string): string {
+function drawText(text: string, { x, y }: Vector2, color: string): string {
     return `<text x="${x}" y="${y}" fill="${color}">${escapeText(text)}</text>`
 }
 

@@ -1,13 +1,13 @@
 import {
-    buildLocation,
-    buildStampSettings,
-    TEST_TIMESTAMP,
-} from '../../../test/builders'
-import {
     buildExportPhoto,
     repeatToLength,
     REPORT_OPTIONS,
-} from '../../../test/exportFixtures'
+} from '../../../test/builders/exports'
+import {
+    buildLocation,
+    buildStampSettings,
+    TEST_TIMESTAMP,
+} from '../../../test/builders/photos'
 import type { Language } from '../../domain/languages'
 import type { Photo } from '../../domain/photo'
 import type { ReportOptions } from '../../domain/report'

@@ -4,7 +4,6 @@ import type { Translation } from '../translation'
 // U+200F keeps a message right to left at the start of a paragraph or after Latin text.
 export const ar: Translation = {
     common: {
-        add: 'إضافة',
         allow: 'سماح',
         back: 'رجوع',
         cancel: 'إلغاء',

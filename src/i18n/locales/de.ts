@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const de: Translation = {
     common: {
-        add: 'Hinzufügen',
         allow: 'Zulassen',
         back: 'Zurück',
         cancel: 'Abbrechen',

@@ -1,6 +1,5 @@
 export const en = {
     common: {
-        add: 'Add',
         allow: 'Allow',
         back: 'Back',
         cancel: 'Cancel',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const es: Translation = {
     common: {
-        add: 'Agregar',
         allow: 'Permitir',
         back: 'Atrás',
         cancel: 'Cancelar',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const fr: Translation = {
     common: {
-        add: 'Ajouter',
         allow: 'Autoriser',
         back: 'Retour',
         cancel: 'Annuler',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const gu: Translation = {
     common: {
-        add: 'ઉમેરો',
         allow: 'મંજૂરી આપો',
         back: 'પાછળ',
         cancel: 'રદ કરો',

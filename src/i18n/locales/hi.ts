@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const hi: Translation = {
     common: {
-        add: 'जोड़ें',
         allow: 'अनुमति दें',
         back: 'वापस',
         cancel: 'रद्द करें',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const id: Translation = {
     common: {
-        add: 'Tambah',
         allow: 'Izinkan',
         back: 'Kembali',
         cancel: 'Batal',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const kn: Translation = {
     common: {
-        add: 'ಸೇರಿಸಿ',
         allow: 'ಅನುಮತಿಸಿ',
         back: 'ಹಿಂದೆ',
         cancel: 'ರದ್ದುಮಾಡಿ',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const ml: Translation = {
     common: {
-        add: 'ചേർക്കുക',
         allow: 'അനുവദിക്കൂ',
         back: 'മടങ്ങുക',
         cancel: 'റദ്ദാക്കുക',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const mr: Translation = {
     common: {
-        add: 'जोडा',
         allow: 'परवानगी द्या',
         back: 'मागे',
         cancel: 'रद्द करा',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const pt: Translation = {
     common: {
-        add: 'Adicionar',
         allow: 'Permitir',
         back: 'Voltar',
         cancel: 'Cancelar',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const ru: Translation = {
     common: {
-        add: 'Добавить',
         allow: 'Разрешить',
         back: 'Назад',
         cancel: 'Отмена',

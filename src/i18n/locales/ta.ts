@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const ta: Translation = {
     common: {
-        add: 'சேர்',
         allow: 'அனுமதி',
         back: 'பின்செல்',
         cancel: 'ரத்துசெய்',

@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const te: Translation = {
     common: {
-        add: 'జోడించు',
         allow: 'అనుమతించు',
         back: 'వెనుకకు',
         cancel: 'రద్దు',

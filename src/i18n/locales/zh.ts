@@ -2,7 +2,6 @@ import type { Translation } from '../translation'
 
 export const zh: Translation = {
     common: {
-        add: '添加',
         allow: '允许',
         back: '返回',
         cancel: '取消',

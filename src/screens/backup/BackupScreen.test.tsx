@@ -3,10 +3,10 @@ import {
     backUpLibrary,
     corruptFiles,
     createLibrary,
-} from '../../../test/backupActions'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton, takePhoto } from '../../../test/cameraActions'
-import { createFakeServices } from '../../../test/createFakeServices'
+} from '../../../test/actions/backupActions'
+import { pressButton, takePhoto } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createFakeServices } from '../../../test/fakes/createFakeServices'
 import {
     createDirectoryTree,
     createFakeExternalDirectory,
@@ -15,7 +15,7 @@ import {
     advanceTime,
     renderApp,
     type RenderAppOptions,
-} from '../../../test/renderApp'
+} from '../../../test/harness/renderApp'
 
 async function renderBackupScreen(
     options: RenderAppOptions = {},

@@ -10,7 +10,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { Section } from '../../components/Section'
 import { useDependencies } from '../../context/DependenciesContext'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { useIsLibraryLoaded } from '../../context/usePhotos'
 import { useStampSettings } from '../../context/useSettings'
 import {
     formatDate,
@@ -30,7 +30,7 @@ function LastBackupRow(): ReactNode {
         useDependencies().installationStore,
         (state) => state.lastBackupAt,
     )
-    const local =
+    const localDateTime =
         lastBackupAt === null ? null : getDeviceDateTime(new Date(lastBackupAt))
 
     return (
@@ -38,14 +38,14 @@ function LastBackupRow(): ReactNode {
             icon="history"
             title={t('backup.lastBackup')}
             description={
-                local
+                localDateTime
                     ? joinParts([
                           formatDate(
-                              local.date,
+                              localDateTime.date,
                               locale.language,
                               'mediumWithWeekday',
                           ),
-                          formatTime(local.time, locale, 'minutes'),
+                          formatTime(localDateTime.time, locale, 'minutes'),
                       ])
                     : t('backup.neverBackedUp')
             }
@@ -56,7 +56,7 @@ function LastBackupRow(): ReactNode {
 export function BackupScreen(): ReactNode {
     const { t } = useTranslation()
     const transfers = useBackupTransfers()
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
 
     return (
         <Screen

@@ -7,7 +7,7 @@ import { SwitchRow } from '../../components/SwitchRow'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useSettings, useSettingsUpdater } from '../../context/useSettings'
-import { requestPermission } from '../../workflows/permissions'
+import { requestPermission } from '../../workflows/settings/permissions'
 
 export function MediaLibraryCopyRow(): ReactNode {
     const { t } = useTranslation()

@@ -10,7 +10,7 @@ import type { TaskControls } from '../../domain/progress'
 import type { ExternalDirectory } from '../../services/directoryPicker'
 import { runBackup } from '../../workflows/backup/runBackup'
 import { runRestore } from '../../workflows/backup/runRestore'
-import { applyLanguage } from '../../workflows/language'
+import { applyLanguage } from '../../workflows/settings/language'
 import type { TransferSummary } from './TransferResultDialog'
 
 interface BackupTransfers {

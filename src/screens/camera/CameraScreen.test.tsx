@@ -1,11 +1,11 @@
-import { renderApp } from '../../../test/renderApp'
-import { act, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
-import { pressButton, pressShutter } from '../../../test/cameraActions'
+import { pressButton, pressShutter } from '../../../test/actions/userActions'
 import {
     createFakeServices,
     type FakeServices,
-} from '../../../test/createFakeServices'
+} from '../../../test/fakes/createFakeServices'
+import { act, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { renderApp } from '../../../test/harness/renderApp'
 import { getAllPhotos } from '../../domain/photoLibrary'
 
 const WITHOUT_NOTE_SHEET = { settings: { dynamicNoteOn: false } }
@@ -159,7 +159,15 @@ describe('controls', () => {
         expect(getPreviewProps(services)?.zoom).toBeCloseTo(0.1)
     })
 
-    it('switches to the front camera and reverses the bearing', async () => {
+    it('switches to the front camera', async () => {
+        const { user, services } = await renderApp()
+
+        await pressButton(user, 'Switch to front camera')
+
+        expect(getPreviewProps(services)?.facing).toBe('front')
+    })
+
+    it('reverses the bearing for the front camera', async () => {
         const services = createFakeServices()
         services.compassSource.stateStore.setState({ bearingDegrees: 90 })
         const { user, capturedStamps } = await renderApp({
@@ -170,7 +178,6 @@ describe('controls', () => {
         await pressButton(user, 'Switch to front camera')
         await pressShutter(user)
 
-        expect(getPreviewProps(services)?.facing).toBe('front')
         expect(capturedStamps[0]?.text).toContain('270°')
     })
 

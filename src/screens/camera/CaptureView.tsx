@@ -14,19 +14,19 @@ import { StampEditorButtons } from './stampEditor/StampEditorButtons'
 import { StampEditorHeader } from './stampEditor/StampEditorHeader'
 import { useStampEditor } from './stampEditor/useStampEditor'
 import { StatusRow } from './status/StatusRow'
-import { useLens } from './useLens'
+import { useCameraOptions } from './useCameraOptions'
 import { useShutter } from './useShutter'
 
 /** The preview and its controls. Requires the camera permission. */
 export function CaptureView(): ReactNode {
     const cameraRef = useRef<CameraHandle>(null)
     const [status, setStatus] = useState<CameraStatus>('starting')
-    const lens = useLens()
+    const cameraOptions = useCameraOptions()
     const { pressCount, isSaving, failure, dismissFailure, takePhoto } =
         useShutter(cameraRef)
     const { previewSize, containerProps } = usePreviewLayout()
     const editor = useStampEditor(previewSize)
-    useLiveReadings(lens.facing)
+    useLiveReadings(cameraOptions.facing)
 
     // Unmounting the preview cancels a capture in progress, so a blur waits for it.
     const isPreviewMounted = useIsFocused() || isSaving
@@ -42,7 +42,7 @@ export function CaptureView(): ReactNode {
             {editor.isEditing ? (
                 <StampEditorHeader editor={editor} />
             ) : (
-                <CameraHeader lens={lens} />
+                <CameraHeader cameraOptions={cameraOptions} />
             )}
             <View {...containerProps}>
                 <View testID="viewfinder" style={[styles.preview, previewSize]}>
@@ -50,7 +50,7 @@ export function CaptureView(): ReactNode {
                         <Viewfinder
                             cameraRef={cameraRef}
                             status={status}
-                            lens={lens}
+                            cameraOptions={cameraOptions}
                             editor={editor}
                             onStatusChange={setStatus}
                         />
@@ -69,13 +69,13 @@ export function CaptureView(): ReactNode {
             ) : (
                 <StatusRow>
                     <ZoomControl
-                        zoom={lens.zoom}
-                        onZoomBy={lens.changeZoomBy}
+                        zoom={cameraOptions.zoom}
+                        onZoomDelta={cameraOptions.adjustZoom}
                     />
                 </StatusRow>
             )}
             <ShutterRow
-                lens={lens}
+                cameraOptions={cameraOptions}
                 isCameraReady={status === 'ready'}
                 isSaving={isSaving}
                 onShutterPress={() => {

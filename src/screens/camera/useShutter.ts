@@ -8,10 +8,10 @@ import { useSettings } from '../../context/useSettings'
 import type { CameraHandle } from '../../services/cameraPreview'
 import {
     capturePhoto,
-    StorageFullError,
     type Capture,
 } from '../../workflows/capture/capturePhoto'
-import { requestDynamicNote } from '../../workflows/pendingNotes'
+import { requestDynamicNote } from '../../workflows/notes/pendingNotes'
+import { InsufficientStorageError } from '../../workflows/storage/freeSpace'
 
 export type CaptureFailure = 'captureFailed' | 'captureRefused' | 'renderFailed'
 
@@ -38,7 +38,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
         setFailure(null)
     }
 
-    function handleStored(capture: Capture): void {
+    function handleStoredCapture(capture: Capture): void {
         setSettledCount((count) => count + 1)
         AccessibilityInfo.announceForAccessibility(t('camera.photoSaved'))
         requestDynamicNote(dependencies, capture).catch(reportError)
@@ -51,7 +51,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
 
     function handleFailure(error: unknown): void {
         setSettledCount((count) => count + 1)
-        if (error instanceof StorageFullError) {
+        if (error instanceof InsufficientStorageError) {
             setFailure('captureRefused')
         } else {
             dependencies.logger.logError(error)
@@ -66,7 +66,7 @@ export function useShutter(cameraRef: RefObject<CameraHandle | null>): Shutter {
         }
         capturePhoto(dependencies, () =>
             camera.takePicture({ isSilent: silentShutterOn }),
-        ).then(handleStored, handleFailure)
+        ).then(handleStoredCapture, handleFailure)
         setPressCount((count) => count + 1)
         dismissFailure()
         impactAsync(ImpactFeedbackStyle.Medium).catch(

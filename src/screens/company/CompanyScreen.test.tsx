@@ -1,17 +1,19 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
-import { pressButton, pressShutter } from '../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton, pressShutter } from '../../../test/actions/userActions'
+import { buildPickedPhoto } from '../../../test/builders/reports'
 import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
 import { decodeFakeJpeg } from '../../../test/fakes/fakeJpeg'
-import { buildPickedPhoto } from '../../../test/reportFixtures'
+import {
+    advanceTime,
+    renderApp,
+    type RenderedApp,
+} from '../../../test/harness/renderApp'
 import { getAllPhotos } from '../../domain/photoLibrary'
 import { LOGOS_DIRECTORY } from '../../domain/storagePaths'
 import { editPhotoNote } from '../../workflows/library/editPhotoNote'
 
-type App = Awaited<ReturnType<typeof renderApp>>
-
-async function pickLogo({ user, services }: App, content: string) {
+async function pickLogo({ user, services }: RenderedApp, content: string) {
     const image = addFakeImage(services.fileSystem, {
         width: 2400,
         height: 1200,
@@ -37,7 +39,7 @@ async function renderWithLogo() {
 }
 
 /** Takes a photo, then returns to the company screen. */
-async function captureWithCamera({ user }: App) {
+async function takeCameraPhoto({ user }: RenderedApp) {
     await act(() => {
         router.replace('/')
     })
@@ -49,7 +51,7 @@ async function captureWithCamera({ user }: App) {
     await advanceTime()
 }
 
-function readLastStampLogos({ capturedStamps, services }: App) {
+function readLastStampLogos({ capturedStamps, services }: RenderedApp) {
     return capturedStamps
         .at(-1)
         ?.imageUris.filter((uri) => uri.includes(LOGOS_DIRECTORY))
@@ -76,7 +78,7 @@ describe('CompanyScreen', () => {
         const app = await renderWithLogo()
         await pickLogo(app, 'second logo')
 
-        await captureWithCamera(app)
+        await takeCameraPhoto(app)
 
         expect(readLastStampLogos(app)).toEqual(['second logo'])
     })
@@ -87,19 +89,19 @@ describe('CompanyScreen', () => {
             screen.getByRole('switch', { name: 'Logo on the stamp' }),
         )
 
-        await captureWithCamera(app)
+        await takeCameraPhoto(app)
 
         expect(readLastStampLogos(app)).toEqual([])
     })
 
     it.each([
-        ['changed', (app: App) => pickLogo(app, 'second logo')],
-        ['removed', (app: App) => pressButton(app.user, 'Remove logo')],
+        ['changed', (app: RenderedApp) => pickLogo(app, 'second logo')],
+        ['removed', (app: RenderedApp) => pressButton(app.user, 'Remove logo')],
     ])(
         're-stamps an earlier photo with its own logo after the logo is %s',
         async (_description, changeLogo) => {
             const app = await renderWithLogo()
-            await captureWithCamera(app)
+            await takeCameraPhoto(app)
             const [photo] = getAllPhotos(app.dependencies.photoStore.getState())
             await changeLogo(app)
 

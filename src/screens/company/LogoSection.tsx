@@ -8,6 +8,7 @@ import { ActionButton, ButtonPair } from '../../components/ActionButton'
 import { Notice } from '../../components/Notice'
 import { Section } from '../../components/Section'
 import { SwitchRow } from '../../components/SwitchRow'
+import { useBusyState } from '../../components/useBusyState'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useSettings, useSettingsUpdater } from '../../context/useSettings'
@@ -25,16 +26,11 @@ export function LogoSection(): ReactNode {
     const { showLogo } = useSettings()
     const updateSettings = useSettingsUpdater()
     const { logoPath } = useStore(companyStore)
-    const [isPicking, setIsPicking] = useState(false)
+    const { isBusy: isPicking, trackTask } = useBusyState()
     const [failure, setFailure] = useState<ImportFailure | null>(null)
 
     function pickLogo(): void {
-        setIsPicking(true)
-        changeCompanyLogo(dependencies)
-            .then(setFailure, reportError)
-            .finally(() => {
-                setIsPicking(false)
-            })
+        trackTask(changeCompanyLogo(dependencies).then(setFailure))
     }
 
     function removeLogo(): void {

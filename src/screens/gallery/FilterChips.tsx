@@ -2,14 +2,13 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { ToggleChip } from '../../components/ToggleChip'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { useUnsyncedCount } from '../../context/usePhotos'
 import { useSyncProviders } from '../../context/useSyncProviders'
 import {
     PHOTO_CATEGORIES,
     type PhotoCategory,
     type PhotoFilter,
 } from '../../domain/photoFilter'
-import { selectUnsyncedPhotos } from '../../domain/photoLibrary'
 import { SCREEN_MARGIN } from '../../theme/theme'
 
 interface FilterChipsProps {
@@ -26,9 +25,7 @@ export function FilterChips({
     onScopePress,
 }: FilterChipsProps): ReactNode {
     const { t } = useTranslation()
-    const unsyncedCount = usePhotoLibrary(
-        (library) => selectUnsyncedPhotos(library).length,
-    )
+    const unsyncedCount = useUnsyncedCount()
     const selectedCategory = filter.category ?? 'all'
     const hasSyncScan = useSyncProviders() !== 'none' || unsyncedCount > 0
     const categories = PHOTO_CATEGORIES.filter(

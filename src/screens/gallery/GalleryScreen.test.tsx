@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
 import {
     createFakeServices,
     NO_PROVIDERS,
-} from '../../../test/createFakeServices'
+} from '../../../test/fakes/createFakeServices'
 import {
     advanceTime,
     renderApp,
     type RenderAppOptions,
-} from '../../../test/renderApp'
+} from '../../../test/harness/renderApp'
 import type { Photo } from '../../domain/photo'
 
 const PHOTOS = [

@@ -12,6 +12,7 @@ import { useProjectMove } from '../../components/useProjectMove'
 import { useUndoableDelete } from '../../components/useUndoableDelete'
 import { useDependencies } from '../../context/DependenciesContext'
 import type { Photo } from '../../domain/photo'
+import { getCommonProjectName } from '../../domain/projects'
 import { CARD_RADIUS, SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import { startReportDraft } from '../../workflows/reports/startReportDraft'
 
@@ -26,16 +27,6 @@ interface OpenSheet {
     readonly photos: readonly Photo[]
 }
 
-/** `undefined` if `photos` belong to different projects. */
-function getCommonProjectName(
-    photos: readonly Photo[],
-): string | null | undefined {
-    const projectName = photos[0]?.projectName
-    return photos.every((photo) => photo.projectName === projectName)
-        ? projectName
-        : undefined
-}
-
 export function SelectionToolbar({
     selectedIds,
     onComplete,
@@ -44,7 +35,7 @@ export function SelectionToolbar({
     const { colors } = useAppTheme()
     const dependencies = useDependencies()
     const movePhotos = useProjectMove()
-    const deleteWithUndo = useUndoableDelete()
+    const deletePhotosWithUndo = useUndoableDelete()
     const reportState = useBusyState()
     const moveTask = useCancelableTask()
     const deleteState = useBusyState()
@@ -112,7 +103,7 @@ export function SelectionToolbar({
                     isBusy={deleteState.isBusy}
                     onPress={() => {
                         deleteState.trackTask(
-                            deleteWithUndo(photoIds).then(onComplete),
+                            deletePhotosWithUndo(photoIds).then(onComplete),
                         )
                     }}
                 />

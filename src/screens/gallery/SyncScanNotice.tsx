@@ -5,23 +5,18 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Notice } from '../../components/Notice'
 import { useDependencies } from '../../context/DependenciesContext'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { useIsScanRunning } from '../../context/useIsScanRunning'
+import { useUnsyncedCount } from '../../context/usePhotos'
 import { useSyncProviders } from '../../context/useSyncProviders'
-import { selectUnsyncedPhotos } from '../../domain/photoLibrary'
 
 /** Offers the scan while photos are unsynced and the device is online. */
 export function SyncScanNotice(): ReactNode {
     const { t } = useTranslation()
-    const { networkStore, syncScanStore } = useDependencies()
+    const { networkStore } = useDependencies()
     const { isOnline } = useStore(networkStore)
-    const isRunning = useStore(
-        syncScanStore,
-        ({ status }) => status === 'running',
-    )
+    const isRunning = useIsScanRunning()
     const providers = useSyncProviders()
-    const count = usePhotoLibrary(
-        (library) => selectUnsyncedPhotos(library).length,
-    )
+    const count = useUnsyncedCount()
 
     if (!isOnline || count === 0) {
         return null

@@ -1,14 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import {
+    advanceTime,
+    renderApp,
+    type RenderedApp,
+} from '../../../test/harness/renderApp'
 import type { Point } from '../../domain/markup'
 import { getMarkupPath, getOriginalPath } from '../../domain/storagePaths'
 import { readMarkup } from '../../workflows/library/readMarkup'
-
-type App = Awaited<ReturnType<typeof renderApp>>
 
 /** Opens the editor with a canvas of 300 x 400 dp. */
 async function openEditor() {
@@ -55,11 +57,11 @@ async function activateCanvas() {
     )
 }
 
-async function selectOption({ user }: App, name: string) {
+async function selectOption({ user }: RenderedApp, name: string) {
     await user.press(screen.getByRole('radio', { name }))
 }
 
-async function saveShapes({ user, dependencies }: App) {
+async function saveShapes({ user, dependencies }: RenderedApp) {
     await pressButton(user, 'Save')
     await advanceTime()
     return (await readMarkup(dependencies, 'pier'))?.shapes
@@ -181,7 +183,7 @@ describe('MarkupScreen', () => {
         ['Cancel', '/markup/pier'],
         ['Discard', '/reports'],
     ])(
-        'answers %s in the discard dialog by showing %s',
+        'after %s in the discard dialog has the route %s',
         async (buttonLabel, expectedPathname) => {
             const { user, getPathname } = await renderEditor()
             await drawDiagonal()

@@ -6,7 +6,7 @@ import { EmptyState, LoadingState } from '../../components/EmptyState'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useDependencies } from '../../context/DependenciesContext'
-import { usePhoto, usePhotoLibrary } from '../../context/usePhotos'
+import { useIsLibraryLoaded, usePhoto } from '../../context/usePhotos'
 import type { MarkupShape } from '../../domain/markup'
 import type { Photo } from '../../domain/photo'
 import { readMarkup } from '../../workflows/library/readMarkup'
@@ -115,12 +115,12 @@ function MarkupLoader({ photo, originalPath }: MarkupLoaderProps): ReactNode {
 export function MarkupScreen(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>()
     const photo = usePhoto(id)
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
 
     if (photo?.originalPath && photo.deletedAt === null) {
         return (
             <>
-                {/* On iOS a stroke drawn from left to right would otherwise swipe the screen away. */}
+                {/* On iOS a stroke drawn from left to right would otherwise trigger the back gesture. */}
                 <Stack.Screen options={{ gestureEnabled: false }} />
                 <MarkupLoader
                     key={id}

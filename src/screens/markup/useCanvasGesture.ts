@@ -62,7 +62,6 @@ export function useCanvasGesture(
         },
     })
     const tapGesture = useTapGesture({
-        testID: 'markup-tap',
         disableReanimated: true,
         onActivate: (event) => {
             onTap(convertToFractions(event))

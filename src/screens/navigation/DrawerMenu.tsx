@@ -10,9 +10,9 @@ import { AppLogo } from '../../components/AppLogo'
 import type { IconName } from '../../components/iconName'
 import { ListRow } from '../../components/ListRow'
 import { useDependencies } from '../../context/DependenciesContext'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { usePhotoLibrary, useUnsyncedCount } from '../../context/usePhotos'
+import { useSyncProviders } from '../../context/useSyncProviders'
 import { APP_NAME } from '../../domain/appName'
-import { selectUnsyncedPhotos } from '../../domain/photoLibrary'
 import { selectActiveReminders } from '../../domain/reminderList'
 import { selectStorageUsage } from '../../domain/storageUsage'
 import { joinParts } from '../../domain/text'
@@ -57,16 +57,13 @@ interface DrawerMenuProps {
 export function DrawerMenu({ onClose }: DrawerMenuProps): ReactNode {
     const { t } = useTranslation()
     const insets = useSafeAreaInsets()
-    const { reminderStore, mapImageSource, addressLookup } = useDependencies()
-    const unsyncedCount = usePhotoLibrary(
-        (library) => selectUnsyncedPhotos(library).length,
-    )
+    const { reminderStore } = useDependencies()
+    const unsyncedCount = useUnsyncedCount()
     const reminderCount = useStore(
         reminderStore,
         (state) => selectActiveReminders(state).length,
     )
-    const hasSyncScan =
-        mapImageSource !== null || addressLookup !== null || unsyncedCount > 0
+    const hasSyncScan = useSyncProviders() !== 'none' || unsyncedCount > 0
 
     function createNavigationHandler(href: string): () => void {
         return () => {

@@ -1,6 +1,6 @@
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton, seedSavedNotes } from '../../../test/actions/userActions'
 import { screen } from '@testing-library/react-native'
-import { pressButton, seedSavedNotes } from '../../../test/cameraActions'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 
 async function renderNotes(...texts: string[]) {
     const app = await renderApp({

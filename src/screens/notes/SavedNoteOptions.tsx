@@ -10,7 +10,10 @@ import { useDependencies } from '../../context/DependenciesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import type { SavedNote } from '../../domain/savedNotes'
-import { deleteSavedNote, upsertSavedNote } from '../../workflows/savedNotes'
+import {
+    deleteSavedNote,
+    upsertSavedNote,
+} from '../../workflows/notes/savedNotes'
 
 interface SavedNoteOptionsProps {
     readonly note: SavedNote

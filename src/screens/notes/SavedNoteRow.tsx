@@ -10,7 +10,7 @@ import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import type { SavedNote } from '../../domain/savedNotes'
 import { CARD_RADIUS, MIN_TOUCH_SIZE, useAppTheme } from '../../theme/theme'
-import { selectSavedNote } from '../../workflows/savedNotes'
+import { selectSavedNote } from '../../workflows/notes/savedNotes'
 
 interface SavedNoteRowProps {
     readonly note: SavedNote

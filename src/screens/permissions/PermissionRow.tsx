@@ -9,7 +9,7 @@ import { Section } from '../../components/Section'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
 import { useAppTheme } from '../../theme/theme'
-import { requestPermission } from '../../workflows/permissions'
+import { requestPermission } from '../../workflows/settings/permissions'
 
 const PERMISSION_ICONS = {
     camera: 'camera-outline',

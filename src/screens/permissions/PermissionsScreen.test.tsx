@@ -1,8 +1,8 @@
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { createFakeServices } from '../../../test/fakes/createFakeServices'
 import { screen } from '@testing-library/react-native'
 import type { FakePermissionState } from '../../../dev/fakes/fakePermissionManager'
-import { pressButton } from '../../../test/cameraActions'
-import { createFakeServices } from '../../../test/createFakeServices'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 
 async function renderFirstLaunch(permissions?: Partial<FakePermissionState>) {
     const services = createFakeServices()

@@ -19,7 +19,7 @@ import { SCREEN_MARGIN, useAppTheme } from '../../theme/theme'
 import {
     completeOnboarding,
     ONBOARDING_PERMISSION_NAMES,
-} from '../../workflows/permissions'
+} from '../../workflows/settings/permissions'
 import { PermissionRow } from './PermissionRow'
 
 export function PermissionsScreen(): ReactNode {

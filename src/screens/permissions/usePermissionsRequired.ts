@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useDependencies } from '../../context/DependenciesContext'
-import { recordGrantedPermissions } from '../../workflows/permissions'
+import { recordGrantedPermissions } from '../../workflows/settings/permissions'
 
 /** True on first launch, and after a granted permission is revoked until the user continues without it. */
 export function usePermissionsRequired(): boolean {

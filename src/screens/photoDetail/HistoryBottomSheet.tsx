@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { AppBottomSheet } from '../../components/AppBottomSheet'
-import { Fingerprint, formatSavedFileLabel } from '../../components/Fingerprint'
+import { HashField } from '../../components/HashField'
 import type { IconName } from '../../components/iconName'
 import { Footnote } from '../../components/Section'
 import { useStampSettings } from '../../context/useSettings'
@@ -12,6 +12,7 @@ import { getPhotoHistory, type HistoryEvent } from '../../domain/integrity'
 import type { Photo } from '../../domain/photo'
 import type { StampSettings } from '../../domain/stampSettings'
 import { formatCaptureTime } from '../../domain/valueFormats'
+import { formatSavedFileLabel } from '../../i18n/formatSavedFileLabel'
 import { useAppTheme } from '../../theme/theme'
 
 const EVENT_ICONS: Record<HistoryEvent['type'], IconName> = {
@@ -88,7 +89,7 @@ function HistoryRow({ photo, event, isLast }: HistoryRowProps): ReactNode {
                 {event.savedFiles.map((savedFile) => {
                     const label = formatSavedFileLabel(savedFile, t)
                     return (
-                        <Fingerprint
+                        <HashField
                             key={label}
                             label={label}
                             sha256={savedFile.sha256}

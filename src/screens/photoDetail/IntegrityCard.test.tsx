@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
 import {
     advanceTime,
     renderApp,
     type RenderAppOptions,
-} from '../../../test/renderApp'
+} from '../../../test/harness/renderApp'
 import { getStampedPath } from '../../domain/storagePaths'
 import { editPhotoNote } from '../../workflows/library/editPhotoNote'
 

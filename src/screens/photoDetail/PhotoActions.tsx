@@ -27,7 +27,7 @@ export function PhotoActions({
     const { t } = useTranslation()
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
-    const deleteWithUndo = useUndoableDelete()
+    const deletePhotosWithUndo = useUndoableDelete()
     const reminderSheet = useDisclosure()
     const noteDialog = useDisclosure()
 
@@ -55,7 +55,7 @@ export function PhotoActions({
                     label={t('common.delete')}
                     onPress={() => {
                         navigateBack()
-                        deleteWithUndo([photo.id]).catch(reportError)
+                        deletePhotosWithUndo([photo.id]).catch(reportError)
                     }}
                 />
             </ActionBar>

@@ -12,13 +12,14 @@ import { getStampedPath } from '../../domain/storagePaths'
 import {
     shareOriginalPhoto,
     shareStampedPhoto,
-} from '../../workflows/sharePhoto'
+} from '../../workflows/library/sharePhoto'
+import { CaptureSection } from './CaptureSection'
+import { FileSection } from './FileSection'
 import { IntegrityCard } from './IntegrityCard'
 import { PhotoActions } from './PhotoActions'
 import { PhotoCarousel } from './PhotoCarousel'
 import type { PhotoVariant } from './PhotoImage'
 import { PhotoMenu } from './PhotoMenu'
-import { CaptureSection, FileSection } from './PhotoMetadata'
 import { PhotoNotices } from './PhotoNotices'
 import { PhotoViewer } from './PhotoViewer'
 import { useHasFile } from './useHasFile'
@@ -46,7 +47,7 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
     const { isBusy: isSharing, trackTask } = useBusyState()
     const canShareStamped = hasFile && !needsRender(photo) && !isSharing
 
-    function shareStamped(): void {
+    function shareStampedFile(): void {
         trackTask(shareStampedPhoto(dependencies, photo.id))
     }
 
@@ -89,7 +90,7 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
                     key={photo.id}
                     photo={photo}
                     canShare={canShareStamped}
-                    onShare={shareStamped}
+                    onShare={shareStampedFile}
                 />
             }
         >
@@ -130,7 +131,7 @@ export function PhotoDetail({ photo }: PhotoDetailProps): ReactNode {
                     onShare={
                         viewerVariant === 'original'
                             ? shareOriginal
-                            : shareStamped
+                            : shareStampedFile
                     }
                     onClose={() => {
                         setViewerVariant(null)

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
+import { pressButton } from '../../../test/actions/userActions'
 import {
     buildLocation,
     buildPhoto,
     buildStampSettings,
     TEST_TIMESTAMP,
-} from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+} from '../../../test/builders/photos'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 import type { Photo } from '../../domain/photo'
 
 const STAMPED_PATH = 'Photos/Bridge/Pier_1.jpg'

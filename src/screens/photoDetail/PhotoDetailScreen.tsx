@@ -8,13 +8,13 @@ import { ScreenHeader } from '../../components/ScreenHeader'
 import { useBusyState } from '../../components/useBusyState'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useLeftToRightIsolation } from '../../context/useLeftToRightIsolation'
-import { usePhoto, usePhotoLibrary } from '../../context/usePhotos'
+import { useIsLibraryLoaded, usePhoto } from '../../context/usePhotos'
 import { restorePhotos } from '../../workflows/library/restorePhotos'
 import { PhotoDetail } from './PhotoDetail'
 
 function UnknownPhotoState(): ReactNode {
     const { t } = useTranslation()
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
 
     if (!isFullyLoaded) {
         return <LoadingState />

@@ -54,7 +54,7 @@ export function PhotoViewer({
     })
     useBackHandler(true, onClose)
 
-    function zoomBy(factor: number): void {
+    function multiplyZoom(factor: number): void {
         zoomRef.current?.zoom(zoomRef.current.getState().scale * factor)
     }
 
@@ -94,14 +94,14 @@ export function PhotoViewer({
                 icon="magnify-minus-outline"
                 label={t('photoDetail.zoomOut')}
                 onPress={() => {
-                    zoomBy(1 / ZOOM_STEP)
+                    multiplyZoom(1 / ZOOM_STEP)
                 }}
             />
             <HeaderAction
                 icon="magnify-plus-outline"
                 label={t('photoDetail.zoomIn')}
                 onPress={() => {
-                    zoomBy(ZOOM_STEP)
+                    multiplyZoom(ZOOM_STEP)
                 }}
             />
             <HeaderAction

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 
 function renderProjects(projectName = 'Bridge') {
     return renderApp({

@@ -10,7 +10,8 @@ import { usePhotoSelection } from '../../components/photoGrid/usePhotoSelection'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useCoarseClock } from '../../context/useCurrentDate'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { useIsLibraryLoaded, usePhotoLibrary } from '../../context/usePhotos'
+import { compareText } from '../../domain/comparators'
 import type { Photo } from '../../domain/photo'
 import { selectDeletedPhotos } from '../../domain/photoLibrary'
 import { SCREEN_MARGIN } from '../../theme/theme'
@@ -18,17 +19,15 @@ import { DeletedPhotoRow } from './DeletedPhotoRow'
 import { RecycleBinActions } from './RecycleBinActions'
 
 function sortByLatestDeletion(photos: readonly Photo[]): Photo[] {
-    return [...photos].sort(
-        (first, second) =>
-            Date.parse(second.deletedAt ?? '') -
-            Date.parse(first.deletedAt ?? ''),
+    return [...photos].sort((first, second) =>
+        compareText(second.deletedAt ?? '', first.deletedAt ?? ''),
     )
 }
 
 export function RecycleBinScreen(): ReactNode {
     const { t } = useTranslation()
     const photos = sortByLatestDeletion(usePhotoLibrary(selectDeletedPhotos))
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
     const nowMs = useCoarseClock().getTime()
     const { selectedIds, togglePhoto, endSelection } = usePhotoSelection()
     const header = selectedIds ? (

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { createFakeServices } from '../../../test/createFakeServices'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
 import {
     buildReminder,
     getPendingNotifications,
     seedReminders,
-} from '../../../test/reminderFixtures'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+} from '../../../test/builders/reminders'
+import { createFakeServices } from '../../../test/fakes/createFakeServices'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 
 function renderReminders(
     offsetsMinutes: number[],
@@ -23,7 +23,7 @@ function renderReminders(
     })
 }
 
-it('leads from the empty state to the gallery', async () => {
+it('navigates from the empty state to the gallery', async () => {
     const { user, getPathname } = await renderReminders([])
 
     await pressButton(user, 'Choose a photo')

@@ -3,7 +3,7 @@ import { useDependencies } from '../../context/DependenciesContext'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useErrorReporter } from '../../context/useErrorReporter'
 
-/** Returns a function that opens the share sheet for a report's PDF, or says that the file is missing. */
+/** Returns a function that opens the share sheet for a report's PDF, or reports that the file is missing. */
 export function usePdfSharer(): (pdfPath: string) => void {
     const { t } = useTranslation()
     const { fileSharer, fileSystem } = useDependencies()

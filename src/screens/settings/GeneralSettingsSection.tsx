@@ -5,18 +5,16 @@ import { useStore } from 'zustand'
 import { NavigationRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useHasAdRemovalEntitlement } from '../../context/useHasAdRemovalEntitlement'
 import { useLanguage } from '../../context/useLanguage'
 import { LANGUAGE_ENDONYMS } from '../../domain/languages'
 
 export function GeneralSettingsSection(): ReactNode {
     const { t } = useTranslation()
     const language = useLanguage()
-    const { billing, companyStore, installationStore } = useDependencies()
+    const { billing, companyStore } = useDependencies()
     const companyName = useStore(companyStore, (company) => company.companyName)
-    const hasEntitlement = useStore(
-        installationStore,
-        (state) => state.hasAdRemovalEntitlement,
-    )
+    const hasEntitlement = useHasAdRemovalEntitlement()
 
     return (
         <Section title={t('settings.generalSection')}>

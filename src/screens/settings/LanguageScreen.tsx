@@ -9,7 +9,7 @@ import { useErrorReporter } from '../../context/useErrorReporter'
 import { useSettings } from '../../context/useSettings'
 import { LANGUAGE_ENDONYMS, LANGUAGES } from '../../domain/languages'
 import { getDeviceLanguage } from '../../i18n/deviceLocale'
-import { changeLanguage } from '../../workflows/language'
+import { changeLanguage } from '../../workflows/settings/language'
 
 export function LanguageScreen(): ReactNode {
     const { t } = useTranslation()

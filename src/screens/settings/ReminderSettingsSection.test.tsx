@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '../../../test/cameraActions'
-import { createFakeServices } from '../../../test/createFakeServices'
-import { renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { createFakeServices } from '../../../test/fakes/createFakeServices'
+import { renderApp } from '../../../test/harness/renderApp'
 
 async function saveDelay(text: string) {
     const app = await renderApp({ route: '/settings' })

@@ -65,7 +65,7 @@ export function ReminderSettingsSection(): ReactNode {
                     label={t('reminders.delayLabel')}
                     keyboardType="number-pad"
                     initialText={String(autoReminderDelayMin)}
-                    getHelperText={() => t('reminders.delayHint')}
+                    helperText={t('reminders.delayHint')}
                     validateText={(text) =>
                         v.is(ReminderDelaySchema, parseInteger(text))
                             ? null

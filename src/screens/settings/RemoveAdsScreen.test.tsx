@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { renderApp } from '../../../test/renderApp'
+import { renderApp } from '../../../test/harness/renderApp'
 
 const route = '/settings/remove-ads'
 

@@ -2,7 +2,6 @@ import { Redirect } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import { ActionButton } from '../../components/ActionButton'
 import { EmptyState } from '../../components/EmptyState'
 import { navigateBack } from '../../components/navigateBack'
@@ -11,11 +10,12 @@ import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { useAnnouncement } from '../../components/useAnnouncement'
 import { useDependencies } from '../../context/DependenciesContext'
+import { useHasAdRemovalEntitlement } from '../../context/useHasAdRemovalEntitlement'
 import { SCREEN_MARGIN } from '../../theme/theme'
 import {
     acquireAdRemovalEntitlement,
     type BillingResult,
-} from '../../workflows/adRemoval'
+} from '../../workflows/settings/adRemoval'
 
 const NOTICE_STYLES = {
     purchased: { tone: 'success', icon: 'check-circle-outline' },
@@ -28,11 +28,8 @@ const NOTICE_STYLES = {
 export function RemoveAdsScreen(): ReactNode {
     const { t } = useTranslation()
     const dependencies = useDependencies()
-    const { billing, installationStore, logger } = dependencies
-    const hasEntitlement = useStore(
-        installationStore,
-        (state) => state.hasAdRemovalEntitlement,
-    )
+    const { billing, logger } = dependencies
+    const hasEntitlement = useHasAdRemovalEntitlement()
     const [status, setStatus] = useState<BillingResult | 'idle' | 'pending'>(
         'idle',
     )

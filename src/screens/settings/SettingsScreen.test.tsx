@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '../../../test/cameraActions'
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
-import { renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
+import { renderApp } from '../../../test/harness/renderApp'
 
 const route = '/settings'
 
@@ -107,7 +107,7 @@ describe('the custom directory name', () => {
 })
 
 describe('the legal screens', () => {
-    it('says that coordinates go to Mapbox', async () => {
+    it('states that coordinates are sent to Mapbox', async () => {
         await renderApp({ route: '/privacy' })
 
         expect(

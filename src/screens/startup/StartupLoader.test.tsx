@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '../../../test/cameraActions'
-import { createFakeServices } from '../../../test/createFakeServices'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { createFakeServices } from '../../../test/fakes/createFakeServices'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 
 it('reports stored data that cannot be read', async () => {
     const services = createFakeServices()

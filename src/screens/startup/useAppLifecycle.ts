@@ -2,8 +2,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useForegroundEffect } from '../../context/useForegroundEffect'
-import { refreshPermissions } from '../../workflows/permissions'
-import { resumeRendering, runStartupMaintenance } from '../../workflows/startup'
+import { resumeRendering } from '../../workflows/recovery/resumeRendering'
+import { refreshPermissions } from '../../workflows/settings/permissions'
+import { runStartupMaintenance } from '../../workflows/startup'
 
 /** Starts the work that follows the first frame and each return to the foreground. */
 export function useAppLifecycle(): void {

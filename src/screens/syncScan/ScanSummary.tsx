@@ -25,12 +25,12 @@ function ScanProgress(): ReactNode {
 }
 
 interface ScanSummaryProps {
-    readonly waitingCount: number
+    readonly pendingCount: number
     readonly failedCount: number
 }
 
 export function ScanSummary({
-    waitingCount,
+    pendingCount,
     failedCount,
 }: ScanSummaryProps): ReactNode {
     const { t } = useTranslation()
@@ -41,7 +41,7 @@ export function ScanSummary({
     const counters = [
         {
             label: t('syncScan.waiting'),
-            total: waitingCount,
+            total: pendingCount,
             color: colors.onSurface,
         },
         { label: t('syncScan.done'), total: doneCount, color: colors.primary },

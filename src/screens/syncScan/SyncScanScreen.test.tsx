@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
 import {
     advanceTime,
     renderApp,
     type RenderAppOptions,
-} from '../../../test/renderApp'
+} from '../../../test/harness/renderApp'
 
 function renderSyncScan(options?: RenderAppOptions) {
     return renderApp({
@@ -110,7 +110,7 @@ it('explains a stop after a refused token', async () => {
     ).toBeOnTheScreen()
 })
 
-it('keeps the screen awake while the scan continues behind another screen', async () => {
+it('holds the wake lock while the scan continues behind another screen', async () => {
     const { user, services } = await renderSyncScan()
     services.mapImageSource.stateStore.setState({ latencyMs: 4000 })
     jest.clearAllMocks()

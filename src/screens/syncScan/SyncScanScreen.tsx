@@ -13,7 +13,8 @@ import { Section, SectionTitle } from '../../components/Section'
 import { SwitchRow } from '../../components/SwitchRow'
 import { useDependencies } from '../../context/DependenciesContext'
 import { useErrorReporter } from '../../context/useErrorReporter'
-import { usePhotoLibrary } from '../../context/usePhotos'
+import { useIsScanRunning } from '../../context/useIsScanRunning'
+import { useIsLibraryLoaded, usePhotoLibrary } from '../../context/usePhotos'
 import { useSettings, useSettingsUpdater } from '../../context/useSettings'
 import type { Photo } from '../../domain/photo'
 import { selectUnsyncedPhotos } from '../../domain/photoLibrary'
@@ -91,12 +92,9 @@ export function SyncScanScreen(): ReactNode {
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
     const photos = usePhotoLibrary(selectUnsyncedPhotos)
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
     const { isOnline } = useStore(dependencies.networkStore)
-    const isRunning = useStore(
-        dependencies.syncScanStore,
-        ({ status }) => status === 'running',
-    )
+    const isRunning = useIsScanRunning()
     const header = <ScreenHeader title={t('navigation.syncScan')} />
 
     function startScan(photoIds?: string[]): void {
@@ -112,7 +110,7 @@ export function SyncScanScreen(): ReactNode {
     }
 
     const failedPhotos = photos.filter(({ status }) => status === 'sync_failed')
-    const waitingPhotos = photos.filter(
+    const pendingPhotos = photos.filter(
         ({ status }) => status === 'pending_sync',
     )
     const footer = isRunning ? (
@@ -138,7 +136,7 @@ export function SyncScanScreen(): ReactNode {
             <FlashList
                 data={[
                     ...buildSectionItems(t('syncScan.failed'), failedPhotos),
-                    ...buildSectionItems(t('syncScan.waiting'), waitingPhotos),
+                    ...buildSectionItems(t('syncScan.waiting'), pendingPhotos),
                 ]}
                 CellRendererComponent={FlashListCell}
                 keyExtractor={(item) =>
@@ -150,7 +148,7 @@ export function SyncScanScreen(): ReactNode {
                     <View style={styles.header}>
                         <ScanStatusNotice />
                         <ScanSummary
-                            waitingCount={waitingPhotos.length}
+                            pendingCount={pendingPhotos.length}
                             failedCount={failedPhotos.length}
                         />
                         <KeepOriginalSection />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
 import { useScreenWakeLock } from '../../components/useScreenWakeLock'
-import { useDependencies } from '../../context/DependenciesContext'
+import { useIsScanRunning } from '../../context/useIsScanRunning'
 
 function WakeLock(): ReactNode {
     useScreenWakeLock()
@@ -10,10 +9,7 @@ function WakeLock(): ReactNode {
 
 /** Mounted at the root, because a scan continues after the user leaves its screen. */
 export function SyncScanWakeLock(): ReactNode {
-    const isRunning = useStore(
-        useDependencies().syncScanStore,
-        ({ status }) => status === 'running',
-    )
+    const isRunning = useIsScanRunning()
 
     return <>{isRunning && <WakeLock />}</>
 }

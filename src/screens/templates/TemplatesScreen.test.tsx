@@ -1,12 +1,12 @@
 import { screen, within } from '@testing-library/react-native'
-import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
 import {
     advanceTime,
     renderApp,
     type RenderAppOptions,
-} from '../../../test/renderApp'
+} from '../../../test/harness/renderApp'
 
 const HIDDEN = { includeHiddenElements: true }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
-import { Fingerprint, formatSavedFileLabel } from '../../components/Fingerprint'
+import { HashField } from '../../components/HashField'
 import { ListRow, NavigationRow } from '../../components/ListRow'
 import { MonospaceText } from '../../components/MonospaceText'
 import { Notice } from '../../components/Notice'
@@ -14,6 +14,7 @@ import { usePhoto } from '../../context/usePhotos'
 import { useStampSettings } from '../../context/useSettings'
 import { findHashMatch, type HashMatch } from '../../domain/integrity'
 import { formatCaptureTime } from '../../domain/valueFormats'
+import { formatSavedFileLabel } from '../../i18n/formatSavedFileLabel'
 import type { HashVerification } from '../../workflows/integrity/verifyPhotoHash'
 
 function MatchDetails({ photo, savedFile }: HashMatch): ReactNode {
@@ -99,7 +100,7 @@ export function VerificationResult({
                 <Text variant="bodyLarge">
                     <MonospaceText>{fileName}</MonospaceText>
                 </Text>
-                <Fingerprint
+                <HashField
                     label={t('verifyPhoto.fingerprint')}
                     sha256={sha256}
                 />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../test/builders'
-import { pressButton } from '../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/actions/userActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { advanceTime, renderApp } from '../../../test/harness/renderApp'
 import { getStampedPath } from '../../domain/storagePaths'
 
 async function openVerifyPhoto() {

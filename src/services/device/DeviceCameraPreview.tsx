@@ -9,7 +9,7 @@ import {
     type ReactNode,
 } from 'react'
 import { Platform, StyleSheet } from 'react-native'
-import type { Vector3 } from '../../domain/location'
+import type { Vector3 } from '../../domain/vectors'
 import type { CameraPreviewProps, PreviewRotation } from '../cameraPreview'
 import type { ImageFile } from '../imageResizer'
 import type { Unsubscribe } from '../subscription'

@@ -6,7 +6,7 @@ import {
     type LocationSubscription,
 } from 'expo-location'
 import { Magnetometer } from 'expo-sensors'
-import type { Vector3 } from '../../domain/location'
+import type { Vector3 } from '../../domain/vectors'
 import type { CompassSource } from '../compassSource'
 import type { Logger } from '../logger'
 import { startWatch } from './startWatch'

@@ -1,6 +1,6 @@
 import { Accelerometer } from 'expo-sensors'
 import { Platform } from 'react-native'
-import type { Vector3 } from '../../domain/location'
+import type { Vector3 } from '../../domain/vectors'
 import type { Unsubscribe } from '../subscription'
 
 /** The shortest interval that Android 12 grants without the HIGH_SAMPLING_RATE_SENSORS permission. */

@@ -2,6 +2,7 @@ import type { BackupFile } from '../../domain/backup'
 import { MIN_CAPTURE_STORAGE_BYTES } from '../../domain/limits'
 import type { ExternalFile } from '../../services/directoryPicker'
 import type { FileSystem } from '../../services/fileSystem'
+import { hasFreeSpace } from '../storage/freeSpace'
 import { createTemporaryPath } from '../storage/temporaryFiles'
 import { findExternalFile, type ExternalTree } from './externalTree'
 
@@ -67,10 +68,7 @@ export async function stageVerifiedFile(
         }
     } catch (error) {
         // On a full disk the fault is not in the backup, so the file must not be reported as damaged.
-        if (
-            (fileSystem.getAvailableBytes() ?? Infinity) <
-            MIN_CAPTURE_STORAGE_BYTES
-        ) {
+        if (!hasFreeSpace(fileSystem, MIN_CAPTURE_STORAGE_BYTES)) {
             throw error
         }
     }

@@ -4,17 +4,17 @@ import {
     createLibrary,
     restoreLibrary,
     restoreOnNewDevice,
-} from '../../../test/backupActions'
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
+} from '../../../test/actions/backupActions'
 import {
     captureAndRender,
     listPhotos,
     listStampedPaths,
     startPipeline,
-} from '../../../test/pipelineActions'
-import { buildReport } from '../../../test/reportFixtures'
-import { resumeRendering } from '../startup'
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { buildReport } from '../../../test/builders/reports'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
+import { resumeRendering } from '../recovery/resumeRendering'
 
 describe('a damaged backup', () => {
     it('restores the intact photos and names the others', async () => {

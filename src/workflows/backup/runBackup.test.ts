@@ -3,15 +3,16 @@ import {
     createLibrary,
     flattenTree,
     restoreOnNewDevice,
-} from '../../../test/backupActions'
+} from '../../../test/actions/backupActions'
+import {
+    captureAndRender,
+    readStampedImage,
+} from '../../../test/actions/pipelineActions'
 import {
     createDirectoryTree,
     type DirectoryTree,
 } from '../../../test/fakes/fakeExternalDirectory'
-import {
-    captureAndRender,
-    readStampedImage,
-} from '../../../test/pipelineActions'
+import { createAbortingControls } from '../../../test/harness/createTaskControls'
 import { editPhotoNote } from '../library/editPhotoNote'
 
 function countFiles(tree: DirectoryTree, pattern: RegExp) {
@@ -77,14 +78,10 @@ it('supersedes the earlier version of an edited photo', async () => {
 it('resumes after an abort without copying a photo twice', async () => {
     const library = await createLibrary(3)
     const tree = createDirectoryTree()
-    const controller = new AbortController()
-    const onProgress = () => {
-        controller.abort()
-    }
-    await backUpLibrary(library, tree, {
-        signal: controller.signal,
-        onProgress,
-    }).catch(() => undefined)
+
+    await backUpLibrary(library, tree, createAbortingControls()).catch(
+        () => undefined,
+    )
     const countAfterAbort = countFiles(tree, /Photos/)
 
     await backUpLibrary(library, tree)

@@ -3,10 +3,7 @@ import {
     createLibrary,
     restoreLibrary,
     restoreOnNewDevice,
-} from '../../../test/backupActions'
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { createDirectoryTree } from '../../../test/fakes/fakeExternalDirectory'
+} from '../../../test/actions/backupActions'
 import {
     ARROW_MARKUP,
     captureAndRender,
@@ -15,11 +12,14 @@ import {
     listStampedPaths,
     startPipeline,
     type Pipeline,
-} from '../../../test/pipelineActions'
-import { buildReport } from '../../../test/reportFixtures'
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { buildReport } from '../../../test/builders/reports'
+import { createDirectoryTree } from '../../../test/fakes/fakeExternalDirectory'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { deletePhotos } from '../library/deletePhotos'
 import { saveMarkup } from '../library/saveMarkup'
-import { addSavedNote } from '../savedNotes'
+import { addSavedNote } from '../notes/savedNotes'
 import { runStartupMaintenance } from '../startup'
 import { yieldToEventLoop } from '../timers'
 

@@ -8,8 +8,8 @@ import {
 import type { ExternalDirectory } from '../../services/directoryPicker'
 import { advanceSequenceCounters } from '../capture/sequenceNumbers'
 import type { Dependencies } from '../dependencies'
+import { resumeRendering } from '../recovery/resumeRendering'
 import { reconcileReminders } from '../reminders/reconcileReminders'
-import { resumeRendering } from '../startup'
 import {
     findBackupRoot,
     readCatalog,

@@ -1,5 +1,3 @@
-import { TEST_TIMESTAMP } from '../../../test/builders'
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
 import {
     captureAndRender,
     captureOffline,
@@ -11,9 +9,11 @@ import {
     setFix,
     startCapture,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
 import { getWeather } from '../providers/getWeather'
-import { StorageFullError } from './capturePhoto'
+import { InsufficientStorageError } from '../storage/freeSpace'
 
 const STALLED_MAP = {
     mapImageSource: {
@@ -149,7 +149,9 @@ describe('storing a capture', () => {
         const pipeline = await startPipeline()
         pipeline.services.fileSystem.disk.availableBytes = 49_999_999
 
-        await expect(startCapture(pipeline)).rejects.toThrow(StorageFullError)
+        await expect(startCapture(pipeline)).rejects.toThrow(
+            InsufficientStorageError,
+        )
     })
 
     it.each([50_000_000, null])(

@@ -7,17 +7,9 @@ import { fetchEnrichment, type Enrichment } from '../providers/fetchEnrichment'
 import { storeEnrichment } from '../providers/storeEnrichment'
 import { scheduleAutoReminder } from '../reminders/scheduleAutoReminder'
 import { renderPhoto } from '../render/renderPhoto'
+import { hasFreeSpace, InsufficientStorageError } from '../storage/freeSpace'
 import { getCaptureSnapshot } from './getCaptureSnapshot'
 import { storeCapture } from './storeCapture'
-
-export class StorageFullError extends Error {
-    constructor(availableBytes: number) {
-        super(
-            `availableBytes must be at least ${MIN_CAPTURE_STORAGE_BYTES}, received ${availableBytes}`,
-        )
-        this.name = 'StorageFullError'
-    }
-}
 
 export interface Capture {
     /** The record as it was stored at the shutter. */
@@ -96,9 +88,8 @@ export async function capturePhoto(
     takePicture: () => Promise<ImageFile>,
 ): Promise<Capture> {
     const { fileSystem, logger, networkStore, settingsStore } = dependencies
-    const availableBytes = fileSystem.getAvailableBytes()
-    if (availableBytes !== null && availableBytes < MIN_CAPTURE_STORAGE_BYTES) {
-        throw new StorageFullError(availableBytes)
+    if (!hasFreeSpace(fileSystem, MIN_CAPTURE_STORAGE_BYTES)) {
+        throw new InsufficientStorageError(MIN_CAPTURE_STORAGE_BYTES)
     }
 
     const settings = settingsStore.getState()

@@ -1,12 +1,12 @@
-import { TEST_TIMESTAMP } from '../../../test/builders'
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
 import {
     captureAndRender,
     captureOffline,
     FAKE_ADDRESS,
     setFix,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
 
 beforeEach(() => {
     jest.useFakeTimers({

@@ -5,7 +5,7 @@ import { isFixFresh } from '../../domain/fixFreshness'
 import { getSelectedNoteText } from '../../domain/savedNotes'
 import { getTemplate, resolveTemplateLayout } from '../../domain/templates'
 import type { Dependencies } from '../dependencies'
-import { getStampSettings } from '../getStampSettings'
+import { getStampSettings } from '../settings/getStampSettings'
 
 /** What a photo taken at `now` would show, except for the address, the map and the derived altitude. */
 export function getCaptureSnapshot(

@@ -1,11 +1,11 @@
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
 import {
     captureAndRender,
     listStampedPaths,
     restartPipeline,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import type { Settings } from '../../domain/settings'
 import { deletePhotos } from '../library/deletePhotos'
 import { purgePhotos } from '../library/purgePhotos'

@@ -1,5 +1,8 @@
-import { buildPhoto } from '../../../test/builders'
-import { restartPipeline, startPipeline } from '../../../test/pipelineActions'
+import {
+    restartPipeline,
+    startPipeline,
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
 import type { Dependencies } from '../dependencies'
 import {
     advanceSequenceCounters,

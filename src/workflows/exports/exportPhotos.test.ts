@@ -1,12 +1,12 @@
 import { strFromU8, unzipSync } from 'fflate'
 import { createHash } from 'node:crypto'
 import { basename } from 'node:path/posix'
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { createExportControls } from '../../../test/exportFixtures'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createTaskControls } from '../../../test/harness/createTaskControls'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
+import { InsufficientStorageError } from '../storage/freeSpace'
 import { yieldToEventLoop } from '../timers'
 import { exportPhotos, type ExportFormat } from './exportPhotos'
-import { InsufficientStorageError } from './writeArchives'
 
 const FIRST_PATH = 'Photos/Bridge/Bridge_1.jpg'
 const SECOND_PATH = 'Photos/Dam/Dam_1.jpg'
@@ -18,7 +18,7 @@ async function setUpExport() {
     ]
     const { dependencies, services } = await createTestDependencies({ photos })
     const { fileSystem } = services
-    const controls = createExportControls()
+    const controls = createTaskControls()
     return {
         controls,
         fileSystem,

@@ -1,11 +1,9 @@
 import { basename } from 'node:path/posix'
 import { PDFDocument } from 'pdf-lib'
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import {
-    createExportControls,
-    REPORT_OPTIONS,
-} from '../../../test/exportFixtures'
+import { REPORT_OPTIONS } from '../../../test/builders/exports'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createTaskControls } from '../../../test/harness/createTaskControls'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import type { Photo } from '../../domain/photo'
 import type { ReportOptions } from '../../domain/report'
 import { getStampedPath, getThumbnailPath } from '../../domain/storagePaths'
@@ -18,7 +16,7 @@ function buildPhotos(photoCount: number) {
 
 async function setUpReport(photos: Photo[]) {
     const { dependencies, services } = await createTestDependencies({ photos })
-    const controls = createExportControls()
+    const controls = createTaskControls()
     return {
         ...services,
         dependencies,

@@ -1,6 +1,6 @@
 import type { ExportLocale } from '../../export/photoCaption'
 import type { Dependencies } from '../dependencies'
-import { getStampSettings } from '../getStampSettings'
+import { getStampSettings } from '../settings/getStampSettings'
 
 export function getExportLocale(dependencies: Dependencies): ExportLocale {
     const { i18n, settingsStore } = dependencies

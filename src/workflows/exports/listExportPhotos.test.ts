@@ -1,5 +1,5 @@
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { getStampedPath, getThumbnailPath } from '../../domain/storagePaths'
 import { listExportPhotos } from './listExportPhotos'
 

@@ -7,17 +7,12 @@ import type { ExportPhoto } from '../../export/exportPhoto'
 import { createZipWriter, type ZipWriter } from '../../export/zipWriter'
 import type { FileSystem } from '../../services/fileSystem'
 import type { Dependencies } from '../dependencies'
+import { hasFreeSpace, InsufficientStorageError } from '../storage/freeSpace'
 import { EXPORTS_DIRECTORY } from './runExportTask'
 
 /** With its index and headers, a part stays below the 4 GiB and 65,535 entries that need no ZIP64 reader. */
 const MAX_PART_BYTES = 4_000_000_000
 const MAX_PART_PHOTO_COUNT = 10_000
-
-export class InsufficientStorageError extends Error {
-    constructor(readonly requiredBytes: number) {
-        super(`The export requires ${requiredBytes} bytes of available storage`)
-    }
-}
 
 export interface ExportJob {
     readonly name: string
@@ -57,12 +52,11 @@ export interface ArchiveFormat {
 /** Leaves enough space for a capture. Earlier exports are deleted only if their space is needed. */
 function reserveStorage(fileSystem: FileSystem, byteCount: number): void {
     const requiredBytes = byteCount + MIN_CAPTURE_STORAGE_BYTES
-    const hasSpace = (): boolean =>
-        (fileSystem.getAvailableBytes() ?? Infinity) >= requiredBytes
-    if (!hasSpace()) {
+
+    if (!hasFreeSpace(fileSystem, requiredBytes)) {
         fileSystem.deleteDirectory(EXPORTS_DIRECTORY)
     }
-    if (!hasSpace()) {
+    if (!hasFreeSpace(fileSystem, requiredBytes)) {
         throw new InsufficientStorageError(requiredBytes)
     }
 }

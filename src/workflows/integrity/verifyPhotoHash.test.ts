@@ -1,5 +1,5 @@
-import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
+import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import type { Photo } from '../../domain/photo'
 import { getOriginalPath, getStampedPath } from '../../domain/storagePaths'
 import { editPhotoNote } from '../library/editPhotoNote'

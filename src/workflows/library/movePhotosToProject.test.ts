@@ -1,9 +1,10 @@
-import { buildPhoto } from '../../../test/builders'
 import {
     getStoredPhoto,
     listStampedPaths,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createAbortingControls } from '../../../test/harness/createTaskControls'
 import type { Photo } from '../../domain/photo'
 import { movePhotosToProject } from './movePhotosToProject'
 
@@ -62,18 +63,12 @@ describe('movePhotosToProject', () => {
         const pipeline = await startPipeline({
             photos: [buildBridgePhoto(), buildBridgePhoto({ id: 'deck' })],
         })
-        const controller = new AbortController()
 
         await movePhotosToProject(
             pipeline.dependencies,
             ['pier', 'deck'],
             'Tower',
-            {
-                signal: controller.signal,
-                onProgress: () => {
-                    controller.abort()
-                },
-            },
+            createAbortingControls(),
         )
 
         expect(listStampedPaths(pipeline)).toEqual([

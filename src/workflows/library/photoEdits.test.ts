@@ -1,4 +1,3 @@
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
 import {
     ARROW_MARKUP,
     captureAndRender,
@@ -7,7 +6,8 @@ import {
     readStampedImage,
     startPipeline,
     watchRenderJobs,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
 import {
     getMarkupPath,
     getOriginalPath,

@@ -4,7 +4,7 @@ import {
     listPhotos,
     startCapture,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
 import { deletePhotos } from './deletePhotos'
 import { purgePhotos } from './purgePhotos'
 import { restorePhotos } from './restorePhotos'

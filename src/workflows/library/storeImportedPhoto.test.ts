@@ -1,9 +1,9 @@
-import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
 import {
     readStampedImage,
     startPipeline,
     type Pipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
 import { getStampedPath } from '../../domain/storagePaths'
 import { storeImportedPhoto } from './storeImportedPhoto'
 

@@ -1,9 +1,11 @@
 import type { CaptureSnapshot } from '../../domain/captureSnapshot'
-import type { Unsubscribe } from '../../services/subscription'
+import {
+    combineSubscriptions,
+    type Unsubscribe,
+} from '../../services/subscription'
 import { getCaptureSnapshot } from '../capture/getCaptureSnapshot'
 import type { Dependencies } from '../dependencies'
-import { combineSubscriptions } from './combineSubscriptions'
-import { startPolling } from './startPolling'
+import { startPolling } from '../timers'
 
 const CLOCK_INTERVAL_MS = 1000
 

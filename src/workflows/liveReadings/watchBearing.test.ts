@@ -1,4 +1,4 @@
-import { createTestDependencies } from '../../../test/createTestDependencies'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { getCaptureSnapshot } from '../capture/getCaptureSnapshot'
 import { watchBearing } from './watchBearing'
 

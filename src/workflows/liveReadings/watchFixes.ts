@@ -3,7 +3,7 @@ import { acceptFix } from '../../domain/fixFreshness'
 import type { LocationFix } from '../../domain/location'
 import type { Unsubscribe } from '../../services/subscription'
 import type { Dependencies } from '../dependencies'
-import { startPolling } from './startPolling'
+import { startPolling } from '../timers'
 
 /** Android sends no event when location services are switched from the quick settings. */
 const AVAILABILITY_POLL_INTERVAL_MS = 3000

@@ -1,8 +1,8 @@
+import { FAKE_ADDRESS } from '../../../test/actions/pipelineActions'
 import {
     createTestDependencies,
     type TestOptions,
-} from '../../../test/createTestDependencies'
-import { FAKE_ADDRESS } from '../../../test/pipelineActions'
+} from '../../../test/harness/createTestDependencies'
 import { METERS_PER_LATITUDE_DEGREE } from '../../domain/distance'
 import { watchFixes } from './watchFixes'
 import { watchProviderData } from './watchProviderData'

@@ -4,12 +4,14 @@ import {
     isRefetchDue,
     type PreviewRequest,
 } from '../../domain/previewRequest'
-import type { Unsubscribe } from '../../services/subscription'
+import {
+    combineSubscriptions,
+    type Unsubscribe,
+} from '../../services/subscription'
 import type { Dependencies } from '../dependencies'
 import { fetchLivePreviewData } from '../providers/fetchLivePreviewData'
 import { getWeather } from '../providers/getWeather'
-import { combineSubscriptions } from './combineSubscriptions'
-import { startPolling } from './startPolling'
+import { startPolling } from '../timers'
 
 /** Detects an expired fix or weather snapshot, neither of which raises an event. */
 const EXPIRY_POLL_INTERVAL_MS = 15_000

@@ -1,5 +1,5 @@
-import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
+import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders/photos'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { startReportDraft } from '../reports/startReportDraft'
 import { renameProject } from './renameProject'
 import { archiveProject, createProject } from './saveProject'

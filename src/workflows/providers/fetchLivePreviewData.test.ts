@@ -2,7 +2,7 @@ import {
     captureAndRender,
     FAKE_ADDRESS,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
 import { TEMPORARY_DIRECTORY } from '../../domain/storagePaths'
 import { fetchLivePreviewData } from './fetchLivePreviewData'
 

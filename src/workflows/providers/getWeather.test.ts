@@ -1,7 +1,7 @@
 import {
     createTestDependencies,
     type TestOptions,
-} from '../../../test/createTestDependencies'
+} from '../../../test/harness/createTestDependencies'
 import { getWeather } from './getWeather'
 
 const LONDON = { lat: 51.5007, lon: -0.1246 }

@@ -8,7 +8,7 @@ import {
     startCapture,
     startPipeline,
     type Pipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
 import { SIDECARS_DIRECTORY } from '../../domain/storagePaths'
 
 function eraseRecordsAndSidecars({ services }: Pipeline) {

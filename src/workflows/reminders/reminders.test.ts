@@ -1,11 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes'
-import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
+import { buildPhoto, TEST_TIMESTAMP } from '../../../test/builders/photos'
 import {
     buildReminder,
     getPendingNotifications,
     setClock,
-} from '../../../test/reminderFixtures'
+} from '../../../test/builders/reminders'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { deletePhotos } from '../library/deletePhotos'
 import { restorePhotos } from '../library/restorePhotos'
 import { addReminders } from './addReminders'

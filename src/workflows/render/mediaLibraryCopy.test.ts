@@ -2,7 +2,7 @@ import {
     captureAndRender,
     captureOffline,
     startPipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
 import { getStampedPath } from '../../domain/storagePaths'
 import { editPhotoNote } from '../library/editPhotoNote'
 import { runSyncScan } from '../sync/runSyncScan'

@@ -1,9 +1,4 @@
 import { createHash } from 'node:crypto'
-import { buildPhoto } from '../../../test/builders'
-import { NO_PROVIDERS } from '../../../test/createFakeServices'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
-import { decodeFakeJpeg, encodeFakeJpeg } from '../../../test/fakes/fakeJpeg'
 import {
     captureAndRender,
     getStoredPhoto,
@@ -13,7 +8,12 @@ import {
     startCapture,
     startPipeline,
     watchRenderJobs,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { buildPhoto } from '../../../test/builders/photos'
+import { NO_PROVIDERS } from '../../../test/fakes/createFakeServices'
+import { addFakeImage } from '../../../test/fakes/fakeImageResizer'
+import { decodeFakeJpeg, encodeFakeJpeg } from '../../../test/fakes/fakeJpeg'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { readPhotoMetadata } from '../../domain/exif'
 import { getStampedPath, getThumbnailPath } from '../../domain/storagePaths'
 import { createDependencies } from '../dependencies'

@@ -1,6 +1,6 @@
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { createExportControls } from '../../../test/exportFixtures'
+import { buildPhoto } from '../../../test/builders/photos'
+import { createTaskControls } from '../../../test/harness/createTaskControls'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { exportReport } from './exportReport'
 import { startReportDraft } from './startReportDraft'
 
@@ -11,7 +11,7 @@ async function setUpDraft() {
     return {
         dependencies,
         exportDraft: () =>
-            exportReport(dependencies, photos, createExportControls()),
+            exportReport(dependencies, photos, createTaskControls()),
         listPdfPaths: () =>
             services.fileSystem
                 .listAllPaths()

@@ -1,16 +1,15 @@
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { buildPickedPhoto } from '../../../test/reportFixtures'
+import { buildPickedPhoto } from '../../../test/builders/reports'
+import {
+    createAbortingControls,
+    createTaskControls,
+} from '../../../test/harness/createTaskControls'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { getAllPhotos } from '../../domain/photoLibrary'
 import { TEMPORARY_DIRECTORY } from '../../domain/storagePaths'
 import { getActiveDraft } from './editReportDraft'
 import { ImportCountError, importPhotos } from './importPhotos'
 import { recoverPickedPhotos } from './pickReportPhotos'
 import { startReportDraft } from './startReportDraft'
-
-const CONTROLS = {
-    signal: new AbortController().signal,
-    onProgress: () => undefined,
-}
 
 async function createDraftContext() {
     const context = await createTestDependencies({
@@ -27,7 +26,7 @@ describe('importPhotos', () => {
     it('stores an unstamped record with the EXIF time and position', async () => {
         const { dependencies, pickedPhoto } = await createDraftContext()
 
-        await importPhotos(dependencies, [pickedPhoto], CONTROLS)
+        await importPhotos(dependencies, [pickedPhoto], createTaskControls())
 
         const [photo] = getAllPhotos(dependencies.photoStore.getState())
         expect(photo).toMatchObject({
@@ -59,7 +58,7 @@ describe('importPhotos', () => {
         const { failures } = await importPhotos(
             dependencies,
             pickedPhotos,
-            CONTROLS,
+            createTaskControls(),
         )
 
         expect(failures).toEqual([
@@ -81,7 +80,7 @@ describe('importPhotos', () => {
         const result = await importPhotos(
             dependencies,
             [pickedPhoto, pickedPhoto],
-            CONTROLS,
+            createTaskControls(),
         )
 
         expect(result).toEqual({
@@ -97,7 +96,7 @@ describe('importPhotos', () => {
         await importPhotos(
             dependencies,
             [pickedPhoto, buildPickedPhoto(services, 'unreadable.jpg')],
-            CONTROLS,
+            createTaskControls(),
         )
 
         expect(services.fileSystem.listFileNames(TEMPORARY_DIRECTORY)).toEqual(
@@ -107,14 +106,12 @@ describe('importPhotos', () => {
 
     it('keeps the photos imported before an abort', async () => {
         const { dependencies, pickedPhoto } = await createDraftContext()
-        const controller = new AbortController()
 
-        await importPhotos(dependencies, [pickedPhoto, pickedPhoto], {
-            signal: controller.signal,
-            onProgress: () => {
-                controller.abort()
-            },
-        })
+        await importPhotos(
+            dependencies,
+            [pickedPhoto, pickedPhoto],
+            createAbortingControls(),
+        )
 
         expect(getActiveDraft(dependencies).importedPhotoIds).toHaveLength(1)
     })
@@ -124,7 +121,7 @@ describe('importPhotos', () => {
         const pickedPhotos = Array.from({ length: 201 }, () => pickedPhoto)
 
         await expect(
-            importPhotos(dependencies, pickedPhotos, CONTROLS),
+            importPhotos(dependencies, pickedPhotos, createTaskControls()),
         ).rejects.toThrow(ImportCountError)
     })
 })

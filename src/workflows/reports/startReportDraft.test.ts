@@ -1,6 +1,6 @@
-import { buildPhoto } from '../../../test/builders'
-import { createTestDependencies } from '../../../test/createTestDependencies'
-import { buildReport } from '../../../test/reportFixtures'
+import { buildPhoto } from '../../../test/builders/photos'
+import { buildReport } from '../../../test/builders/reports'
+import { createTestDependencies } from '../../../test/harness/createTestDependencies'
 import { getActiveDraft, updateReportDraft } from './editReportDraft'
 import { reopenReport, startReportDraft } from './startReportDraft'
 

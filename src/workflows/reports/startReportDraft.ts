@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto'
+import { getCommonProjectName } from '../../domain/projects'
 import { isExported, convertToDraft, type Report } from '../../domain/report'
 import { getDevicePaperSize } from '../../i18n/deviceLocale'
 import type { Dependencies } from '../dependencies'
@@ -33,11 +34,13 @@ export async function startReportDraft(
     dependencies: Dependencies,
     photoIds?: readonly string[],
 ): Promise<void> {
-    const { i18n, reportDraftStore, reportStore, settingsStore } = dependencies
+    const { i18n, photoStore, reportDraftStore, reportStore, settingsStore } =
+        dependencies
     await archiveActiveDraft(dependencies)
     const [latestReport] = await reportStore.loadReports()
-    const projectName = photoIds
-        ? findSharedProjectName(dependencies, photoIds)
+    const photos = photoIds?.flatMap((id) => photoStore.getPhoto(id) ?? [])
+    const projectName = photos
+        ? (getCommonProjectName(photos) ?? null)
         : settingsStore.getState().projectName
 
     await reportDraftStore.updateState({
@@ -59,17 +62,6 @@ export async function startReportDraft(
             excludedPhotoIds: [],
         },
     })
-}
-
-/** The project of `photoIds` if they all have the same one, otherwise `null`. */
-function findSharedProjectName(
-    { photoStore }: Dependencies,
-    photoIds: readonly string[],
-): string | null {
-    const [projectName = null, ...otherNames] = new Set(
-        photoIds.map((id) => photoStore.getPhoto(id)?.projectName),
-    )
-    return otherNames.length === 0 ? projectName : null
 }
 
 /** Makes `report` the active draft, keeping unexported changes to it. Its PDFs stay until the next export. */

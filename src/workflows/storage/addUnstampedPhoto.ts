@@ -5,7 +5,7 @@ import { DEFAULT_TEMPLATE_ID } from '../../domain/settings'
 import { getStampedPath, type PhotoName } from '../../domain/storagePaths'
 import { getTemplate } from '../../domain/templates'
 import type { Dependencies } from '../dependencies'
-import { getStampSettings } from '../getStampSettings'
+import { getStampSettings } from '../settings/getStampSettings'
 import { runFileTransaction } from './fileTransaction'
 import { createThumbnail, storeThumbnail } from './photoFiles'
 

@@ -10,7 +10,7 @@ import {
     startWithPendingPhotos,
     watchRenderJobs,
     type Pipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
 import { ORIGINALS_DIRECTORY } from '../../domain/storagePaths'
 import { runSyncScan } from './runSyncScan'
 import { stopSyncScan } from './stopSyncScan'

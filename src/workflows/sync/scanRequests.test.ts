@@ -1,10 +1,10 @@
-import { buildLocation, buildPhoto } from '../../../test/builders'
 import {
     getScanState,
     startPipeline,
     startWithPendingPhotos,
     type Pipeline,
-} from '../../../test/pipelineActions'
+} from '../../../test/actions/pipelineActions'
+import { buildLocation, buildPhoto } from '../../../test/builders/photos'
 import { runSyncScan } from './runSyncScan'
 
 function getMapRequestCount({ services }: Pipeline) {

@@ -5,15 +5,15 @@ import { View } from 'react-native'
 import { HeaderAction, MenuAction } from '../../../components/HeaderAction'
 import { useSettings, useSettingsUpdater } from '../../../context/useSettings'
 import { cameraStyles } from '../cameraStyles'
-import type { Lens } from '../useLens'
+import type { CameraOptions } from '../useCameraOptions'
 import { FlashAction } from './FlashAction'
 import { ProjectChip } from './ProjectChip'
 
 interface CameraHeaderProps {
-    readonly lens: Lens
+    readonly cameraOptions: CameraOptions
 }
 
-export function CameraHeader({ lens }: CameraHeaderProps): ReactNode {
+export function CameraHeader({ cameraOptions }: CameraHeaderProps): ReactNode {
     const { t } = useTranslation()
     const { showGrid } = useSettings()
     const updateSettings = useSettingsUpdater()
@@ -23,9 +23,9 @@ export function CameraHeader({ lens }: CameraHeaderProps): ReactNode {
             <MenuAction />
             <ProjectChip />
             <FlashAction
-                hasTorch={lens.facing === 'back'}
-                isTorchOn={lens.isTorchOn}
-                onTorchChange={lens.setIsTorchOn}
+                hasTorch={cameraOptions.facing === 'back'}
+                isTorchOn={cameraOptions.isTorchOn}
+                onTorchChange={cameraOptions.setIsTorchOn}
             />
             <HeaderAction
                 icon={showGrid ? 'grid' : 'grid-off'}

@@ -12,20 +12,20 @@ import {
     useAppTheme,
 } from '../../../theme/theme'
 import { NotePickerBottomSheet } from '../notes/NotePickerBottomSheet'
-import type { Lens } from '../useLens'
+import type { CameraOptions } from '../useCameraOptions'
 import { GalleryButton } from './GalleryButton'
 import { LabeledAction } from './LabeledAction'
 import { ShutterButton } from './ShutterButton'
 
 interface ShutterRowProps {
-    readonly lens: Lens
+    readonly cameraOptions: CameraOptions
     readonly isCameraReady: boolean
     readonly isSaving: boolean
     readonly onShutterPress: () => void
 }
 
 export function ShutterRow({
-    lens,
+    cameraOptions,
     isCameraReady,
     isSaving,
     onShutterPress,
@@ -64,13 +64,13 @@ export function ShutterRow({
                 <HeaderAction
                     icon="camera-flip-outline"
                     label={t(
-                        lens.facing === 'back'
+                        cameraOptions.facing === 'back'
                             ? 'camera.useFrontCamera'
                             : 'camera.useBackCamera',
                     )}
                     // Switching cameras would cancel a capture in progress.
                     disabled={isSaving}
-                    onPress={lens.toggleFacing}
+                    onPress={cameraOptions.toggleFacing}
                 />
             </View>
             {notePicker.isOpen && (

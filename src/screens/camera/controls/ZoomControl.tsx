@@ -9,11 +9,14 @@ const ZOOM_STEP = 0.1
 interface ZoomControlProps {
     /** In [0, 1]. Shown as a percentage, because the magnification differs by platform. */
     readonly zoom: number
-    readonly onZoomBy: (delta: number) => void
+    readonly onZoomDelta: (delta: number) => void
 }
 
 /** Expands to the buttons that are the alternative to pinching the preview. */
-export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
+export function ZoomControl({
+    zoom,
+    onZoomDelta,
+}: ZoomControlProps): ReactNode {
     const { t } = useTranslation()
     const stepper = useDisclosure()
     const percent = Math.round(zoom * 100)
@@ -27,7 +30,7 @@ export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
                     label={t('camera.zoomOut')}
                     disabled={percent === 0}
                     onPress={() => {
-                        onZoomBy(-ZOOM_STEP)
+                        onZoomDelta(-ZOOM_STEP)
                     }}
                 />
             )}
@@ -49,7 +52,7 @@ export function ZoomControl({ zoom, onZoomBy }: ZoomControlProps): ReactNode {
                     label={t('camera.zoomIn')}
                     disabled={percent === 100}
                     onPress={() => {
-                        onZoomBy(ZOOM_STEP)
+                        onZoomDelta(ZOOM_STEP)
                     }}
                 />
             )}

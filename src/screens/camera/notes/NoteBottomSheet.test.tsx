@@ -1,11 +1,11 @@
-import { advanceTime, renderApp } from '../../../../test/renderApp'
-import { act, fireEvent, screen } from '@testing-library/react-native'
 import {
     pressButton,
     pressShutter,
     seedSavedNotes,
     takePhoto,
-} from '../../../../test/cameraActions'
+} from '../../../../test/actions/userActions'
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { advanceTime, renderApp } from '../../../../test/harness/renderApp'
 import { getAllPhotos } from '../../../domain/photoLibrary'
 
 function getNoteField() {

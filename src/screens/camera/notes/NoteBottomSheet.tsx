@@ -15,7 +15,7 @@ import {
     savePendingNote,
     setDraftText,
     skipPendingNote,
-} from '../../../workflows/pendingNotes'
+} from '../../../workflows/notes/pendingNotes'
 import { NoteSheetHeader } from './NoteSheetHeader'
 import { SavedNoteChips } from './SavedNoteChips'
 

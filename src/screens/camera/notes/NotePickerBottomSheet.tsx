@@ -11,7 +11,10 @@ import { useDisclosure } from '../../../components/useDisclosure'
 import { useDependencies } from '../../../context/DependenciesContext'
 import { useErrorReporter } from '../../../context/useErrorReporter'
 import { useSettings, useSettingsUpdater } from '../../../context/useSettings'
-import { addSavedNote, selectSavedNote } from '../../../workflows/savedNotes'
+import {
+    addSavedNote,
+    selectSavedNote,
+} from '../../../workflows/notes/savedNotes'
 
 interface NotePickerBottomSheetProps {
     readonly onClose: () => void

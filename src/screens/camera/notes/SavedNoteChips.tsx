@@ -9,7 +9,7 @@ import { useErrorReporter } from '../../../context/useErrorReporter'
 import { MAX_NOTE_GRAPHEMES } from '../../../domain/limits'
 import { applySavedNoteText } from '../../../domain/savedNotes'
 import { exceedsGraphemeLimit } from '../../../domain/text'
-import { addSavedNote } from '../../../workflows/savedNotes'
+import { addSavedNote } from '../../../workflows/notes/savedNotes'
 import { useIsKeyboardVisible } from './useIsKeyboardVisible'
 
 interface SavedNoteChipsProps {

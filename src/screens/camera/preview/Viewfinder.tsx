@@ -9,7 +9,7 @@ import { useSettings } from '../../../context/useSettings'
 import type { CameraHandle } from '../../../services/cameraPreview'
 import { LiveStamp } from '../stampEditor/LiveStamp'
 import type { StampEditor } from '../stampEditor/useStampEditor'
-import type { Lens } from '../useLens'
+import type { CameraOptions } from '../useCameraOptions'
 import { GridLines } from './GridLines'
 
 export type CameraStatus = 'starting' | 'ready' | 'failed'
@@ -17,7 +17,7 @@ export type CameraStatus = 'starting' | 'ready' | 'failed'
 interface ViewfinderProps {
     readonly cameraRef: Ref<CameraHandle>
     readonly status: CameraStatus
-    readonly lens: Lens
+    readonly cameraOptions: CameraOptions
     readonly editor: StampEditor
     readonly onStatusChange: (status: CameraStatus) => void
 }
@@ -25,7 +25,7 @@ interface ViewfinderProps {
 export function Viewfinder({
     cameraRef,
     status,
-    lens,
+    cameraOptions,
     editor,
     onStatusChange,
 }: ViewfinderProps): ReactNode {
@@ -55,10 +55,10 @@ export function Viewfinder({
         <>
             <CameraPreview
                 ref={cameraRef}
-                facing={lens.facing}
-                flashMode={lens.isTorchOn ? 'off' : flashMode}
-                isTorchOn={lens.isTorchOn}
-                zoom={lens.zoom}
+                facing={cameraOptions.facing}
+                flashMode={cameraOptions.isTorchOn ? 'off' : flashMode}
+                isTorchOn={cameraOptions.isTorchOn}
+                zoom={cameraOptions.zoom}
                 onReady={() => {
                     onStatusChange('ready')
                 }}
@@ -77,7 +77,7 @@ export function Viewfinder({
                     />
                 </View>
             )}
-            <LiveStamp editor={editor} onZoomBy={lens.changeZoomBy} />
+            <LiveStamp editor={editor} onZoomDelta={cameraOptions.adjustZoom} />
         </>
     )
 }

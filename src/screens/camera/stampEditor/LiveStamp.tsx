@@ -32,13 +32,13 @@ function LiveOverlay({ editor, templateLayout }: LiveOverlayProps): ReactNode {
 
 interface LiveStampProps {
     readonly editor: StampEditor
-    readonly onZoomBy: (delta: number) => void
+    readonly onZoomDelta: (delta: number) => void
 }
 
 /** Covers the preview with the stamp, rotated to be upright in the photo, and receives its gestures. */
-export function LiveStamp({ editor, onZoomBy }: LiveStampProps): ReactNode {
+export function LiveStamp({ editor, onZoomDelta }: LiveStampProps): ReactNode {
     const { t } = useTranslation()
-    const { gesture, draftLayout } = usePreviewGestures(editor, onZoomBy)
+    const { gesture, draftLayout } = usePreviewGestures(editor, onZoomDelta)
     const { layout, geometry } = editor
     const { panelSize, rotation } = geometry
     const uprightSize = getUprightSize(geometry)

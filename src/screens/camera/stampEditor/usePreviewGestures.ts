@@ -7,27 +7,24 @@ import {
     type PanGestureActiveEvent,
     type PinchGestureActiveEvent,
 } from 'react-native-gesture-handler'
-import {
-    isPointOnPanel,
-    translateLayout,
-    type Vector2,
-} from '../../../domain/stampGeometry'
+import { isPointOnPanel, translateLayout } from '../../../domain/stampGeometry'
 import type { TemplateLayout } from '../../../domain/stampSettings'
+import type { Vector2 } from '../../../domain/vectors'
 import type { StampEditor } from './useStampEditor'
 
-/** The change of `zoom` when the distance between the fingers doubles. */
+/** The change of `zoom` when the distance between the pointers doubles. */
 const ZOOM_PER_DOUBLING = 0.15
 
 interface PreviewGestures {
     readonly gesture: ComposedGesture
-    /** The layout under the fingers; `null` between gestures. It is stored when they lift. */
+    /** The layout during a gesture, otherwise `null`. It is stored when the gesture ends. */
     readonly draftLayout: TemplateLayout | null
 }
 
 /** A gesture edits the stamp if it starts on it or the editor is open. Any other pinch zooms the camera. */
 export function usePreviewGestures(
     editor: StampEditor,
-    onZoomBy: (delta: number) => void,
+    onZoomDelta: (delta: number) => void,
 ): PreviewGestures {
     const { layout, geometry } = editor
     const [draftLayout, setDraftLayout] = useState<TemplateLayout | null>(null)
@@ -86,7 +83,7 @@ export function usePreviewGestures(
         onUpdate: (event) => {
             updateDraft(getPinchedLayout(event))
             if (!isStampTargetRef.current) {
-                onZoomBy(Math.log2(event.scaleChange) * ZOOM_PER_DOUBLING)
+                onZoomDelta(Math.log2(event.scaleChange) * ZOOM_PER_DOUBLING)
             }
         },
         onDeactivate: (event) => {

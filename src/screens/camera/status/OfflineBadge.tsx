@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useDependencies } from '../../../context/DependenciesContext'
+import { useSyncProviders } from '../../../context/useSyncProviders'
 import { StatusBadge } from './StatusBadge'
 
 interface OfflineBadgeProps {
@@ -10,9 +11,9 @@ interface OfflineBadgeProps {
 
 export function OfflineBadge({ isCompact }: OfflineBadgeProps): ReactNode {
     const { t } = useTranslation()
-    const { networkStore, mapImageSource, addressLookup } = useDependencies()
+    const { networkStore } = useDependencies()
     const { isOnline } = useStore(networkStore)
-    const hasScanProvider = mapImageSource !== null || addressLookup !== null
+    const hasScanProvider = useSyncProviders() !== 'none'
 
     if (isOnline) {
         return null

@@ -1,11 +1,11 @@
-import { advanceTime, renderApp } from '../../../../test/renderApp'
-import { act, screen } from '@testing-library/react-native'
-import { pressButton } from '../../../../test/cameraActions'
+import { pressButton } from '../../../../test/actions/userActions'
 import {
     createFakeServices,
     NO_PROVIDERS,
-} from '../../../../test/createFakeServices'
-import * as lensModule from '../useLens'
+} from '../../../../test/fakes/createFakeServices'
+import { act, screen } from '@testing-library/react-native'
+import { advanceTime, renderApp } from '../../../../test/harness/renderApp'
+import * as cameraOptionsModule from '../useCameraOptions'
 
 const AMBER_TEXT_COLOR = '#261A00'
 const NEUTRAL_TEXT_COLOR = '#DDE4E2'
@@ -147,7 +147,10 @@ describe('live readings', () => {
     it('re-render only the overlay and the badge for a fix and a clock tick', async () => {
         const { services } = await renderApp()
         // `CaptureView` calls this hook once per render.
-        const useLens = jest.spyOn(lensModule, 'useLens')
+        const useCameraOptions = jest.spyOn(
+            cameraOptionsModule,
+            'useCameraOptions',
+        )
         const previousProps = new Map(
             getSubtree(screen.container).map((element) => [
                 element,
@@ -176,7 +179,7 @@ describe('live readings', () => {
         )
         expect(overlay).toHaveTextContent(/51\.500800/)
         expect(otherUpdatedElements.map(({ type }) => type)).toEqual([])
-        expect(useLens).not.toHaveBeenCalled()
+        expect(useCameraOptions).not.toHaveBeenCalled()
     })
 
     it('stop while the app is in the background', async () => {

@@ -5,7 +5,7 @@ import {
     LOW_STORAGE_BYTES,
     MIN_CAPTURE_STORAGE_BYTES,
 } from '../../../domain/limits'
-import { startPolling } from '../../../workflows/liveReadings/startPolling'
+import { startPolling } from '../../../workflows/timers'
 
 const STORAGE_POLL_INTERVAL_MS = 5000
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { LoadingState } from '../../../components/EmptyState'
 import { Notice } from '../../../components/Notice'
 import { TextField } from '../../../components/TextField'
-import { usePhotoLibrary } from '../../../context/usePhotos'
+import { useIsLibraryLoaded } from '../../../context/usePhotos'
 import {
     MAX_NAME_GRAPHEMES,
     MAX_REPORT_PHOTO_COUNT,
@@ -18,7 +18,7 @@ import { FilterControls } from './FilterControls'
 
 function NoMatchNotice(): ReactNode {
     const { t } = useTranslation()
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
 
     return isFullyLoaded ? (
         <Notice

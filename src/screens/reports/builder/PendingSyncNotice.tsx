@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Notice } from '../../../components/Notice'
-import { hasStampedFile, needsSync, type Photo } from '../../../domain/photo'
+import { isAwaitingScan, type Photo } from '../../../domain/photo'
 
 interface PendingSyncNoticeProps {
     readonly photos: readonly Photo[]
@@ -13,9 +13,7 @@ export function PendingSyncNotice({
     photos,
 }: PendingSyncNoticeProps): ReactNode {
     const { t } = useTranslation()
-    const count = photos.filter(
-        (photo) => needsSync(photo) && hasStampedFile(photo),
-    ).length
+    const count = photos.filter(isAwaitingScan).length
 
     if (count === 0) {
         return null

@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../../test/builders'
-import { pressButton } from '../../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../../test/renderApp'
-import { buildPickedPhoto, buildReport } from '../../../../test/reportFixtures'
+import { pressButton } from '../../../../test/actions/userActions'
+import { buildPhoto } from '../../../../test/builders/photos'
+import {
+    buildPickedPhoto,
+    buildReport,
+} from '../../../../test/builders/reports'
+import {
+    advanceTime,
+    renderApp,
+    type RenderedApp,
+} from '../../../../test/harness/renderApp'
+import { waitForDelay } from '../../../workflows/timers'
 
 function renderBuilder() {
     return renderApp({
@@ -22,9 +30,7 @@ function renderBuilder() {
     })
 }
 
-type App = Awaited<ReturnType<typeof renderApp>>
-
-async function runPhotoAction({ user }: App, actionLabel: string) {
+async function runPhotoAction({ user }: RenderedApp, actionLabel: string) {
     await pressButton(user, 'Select photos')
     await user.press(screen.getByRole('checkbox', { name: /^valve/ }))
     await pressButton(user, actionLabel)
@@ -68,7 +74,7 @@ describe('ReportBuilderScreen', () => {
         expect(screen.getByTestId('photo-tile')).toHaveAccessibleName(/^valve/)
     })
 
-    it('puts back a photo that was removed from the report', async () => {
+    it('restores a photo that was excluded from the report', async () => {
         const app = await renderBuilder()
         await runPhotoAction(app, 'Remove from report')
         expect(screen.getByTestId('photo-tile')).toHaveAccessibleName(/^pier/)
@@ -166,7 +172,7 @@ describe('ReportBuilderScreen', () => {
         const { printToFile } = services.pdfPrinter
         jest.spyOn(services.pdfPrinter, 'printToFile').mockImplementation(
             async (request) => {
-                await new Promise((resolve) => setTimeout(resolve, 1000))
+                await waitForDelay(1000)
                 return printToFile(request)
             },
         )

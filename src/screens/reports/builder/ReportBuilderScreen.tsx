@@ -5,30 +5,26 @@ import { usePhotoSelection } from '../../../components/photoGrid/usePhotoSelecti
 import { Screen } from '../../../components/Screen'
 import { useDependencies } from '../../../context/DependenciesContext'
 import { useErrorReporter } from '../../../context/useErrorReporter'
-import { usePhotoLibrary } from '../../../context/usePhotos'
+import { useIsLibraryLoaded } from '../../../context/usePhotos'
 import { MAX_REPORT_PHOTO_COUNT } from '../../../domain/limits'
 import type { Photo } from '../../../domain/photo'
+import type { PhotoSection } from '../../../domain/photoFilter'
 import type { ReportDraft } from '../../../domain/report'
 import { findDraftErrors } from '../../../domain/reportDraft'
 import type { ResolvedReport } from '../../../domain/reportFilter'
-import {
-    groupReportPhotos,
-    type ReportGroup,
-} from '../../../domain/reportGroups'
+import { groupReportPhotos } from '../../../domain/reportGroups'
 import { pickReportPhotos } from '../../../workflows/reports/pickReportPhotos'
 import { PhotoImportDialogs } from '../PhotoImportDialogs'
 import { usePhotoImport } from '../usePhotoImport'
 import { useDraftPhotos } from '../useReportDraft'
 import { ActiveDraftGuard, type DraftProps } from './ActiveDraftGuard'
 import { BuilderHeader } from './BuilderHeader'
+import { BuilderSelectionHeader } from './BuilderSelectionHeader'
+import { DateAssignmentFooter } from './DateAssignmentFooter'
 import { DraftForm } from './DraftForm'
 import { ExportFooter } from './ExportFooter'
 import { PendingSyncNotice } from './PendingSyncNotice'
 import { PreviewFooter } from './PreviewFooter'
-import {
-    BuilderSelectionHeader,
-    DateAssignmentFooter,
-} from './SelectionActions'
 
 function openPhoto(photo: Photo): void {
     router.navigate(`/photo/${photo.id}`)
@@ -37,7 +33,7 @@ function openPhoto(photo: Photo): void {
 interface Preview extends ResolvedReport {
     /** `photos` up to the report limit, so that a filter that matches the whole library is not sorted. */
     readonly previewPhotos: readonly Photo[]
-    readonly groups: readonly ReportGroup[]
+    readonly groups: readonly PhotoSection[]
 }
 
 /** A hook of its own, so that React Compiler memoizes `groups` by `photos` and a keystroke does not regroup. */
@@ -52,7 +48,7 @@ function ReportBuilder({ draft }: DraftProps): ReactNode {
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
     const photoImport = usePhotoImport()
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
     const { photos, excludedCount, previewPhotos, groups } = usePreview(draft)
 
     const selection = usePhotoSelection()

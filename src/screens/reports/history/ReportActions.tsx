@@ -7,7 +7,7 @@ import { ExportBottomSheet } from '../../../components/ExportBottomSheet'
 import { ListRow } from '../../../components/ListRow'
 import { useDependencies } from '../../../context/DependenciesContext'
 import { useErrorReporter } from '../../../context/useErrorReporter'
-import { usePhotoLibrary } from '../../../context/usePhotos'
+import { useIsLibraryLoaded } from '../../../context/usePhotos'
 import { convertToDraft, type Report } from '../../../domain/report'
 import { deleteReport } from '../../../workflows/reports/deleteReport'
 import { PdfShareRows } from '../PdfShareRows'
@@ -29,7 +29,7 @@ export function ReportActions({
     const dependencies = useDependencies()
     const reportError = useErrorReporter()
     const { photos } = useDraftPhotos(convertToDraft(report))
-    const isFullyLoaded = usePhotoLibrary((library) => library.isFullyLoaded)
+    const isFullyLoaded = useIsLibraryLoaded()
     const [step, setStep] = useState<'menu' | 'export' | 'delete'>('menu')
 
     if (step === 'export') {

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native'
-import { buildPhoto } from '../../../../test/builders'
-import { pressButton } from '../../../../test/cameraActions'
-import { advanceTime, renderApp } from '../../../../test/renderApp'
-import { buildPickedPhoto, buildReport } from '../../../../test/reportFixtures'
+import { pressButton } from '../../../../test/actions/userActions'
+import { buildPhoto } from '../../../../test/builders/photos'
+import {
+    buildPickedPhoto,
+    buildReport,
+} from '../../../../test/builders/reports'
+import { advanceTime, renderApp } from '../../../../test/harness/renderApp'
 
 const FIRST_PDF_PATH = 'Reports/report-1/export/1.pdf'
 const SECOND_PDF_PATH = 'Reports/report-1/export/2.pdf'
