@@ -13,6 +13,8 @@ interface HeaderActionProps {
     readonly label: string
     /** Flips the icon in a right-to-left layout. */
     readonly isDirectional?: boolean
+    /** Tints the icon of a toggle that is on. */
+    readonly isActive?: boolean
     readonly disabled?: boolean
     readonly onPress: () => void
 }
@@ -22,6 +24,7 @@ export function HeaderAction({
     icon,
     label,
     isDirectional,
+    isActive,
     disabled,
     onPress,
 }: HeaderActionProps): ReactNode {
@@ -30,7 +33,7 @@ export function HeaderAction({
     return (
         <IconButton
             icon={isDirectional ? { source: icon, direction: 'auto' } : icon}
-            iconColor={colors.onSurface}
+            iconColor={isActive ? colors.primary : colors.onSurface}
             accessibilityLabel={label}
             disabled={disabled}
             style={styles.button}

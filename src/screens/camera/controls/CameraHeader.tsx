@@ -28,7 +28,8 @@ export function CameraHeader({ cameraOptions }: CameraHeaderProps): ReactNode {
                 onTorchChange={cameraOptions.setIsTorchOn}
             />
             <HeaderAction
-                icon={showGrid ? 'grid' : 'grid-off'}
+                icon="grid"
+                isActive={showGrid}
                 label={t(showGrid ? 'camera.hideGrid' : 'camera.showGrid')}
                 onPress={() => {
                     updateSettings({ showGrid: !showGrid })
