@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs'
 import { BLOCKS_PER_PAGE_OPTIONS } from '../../src/domain/report'
+import { TRANSLATIONS } from '../../src/i18n/translations'
 import { exportLibraryPdf, openExportSheet } from '../browser/exportActions'
 import { runCommand } from '../browser/fileTools'
 import { expect, test } from '../browser/fixtures'
@@ -45,6 +46,18 @@ test('the export sheet', async ({ app, page }) => {
     await app.captureState('export/storage-full')
 })
 
+function renderPdfPages(pdfPath: string, stateName: string) {
+    const outputDirectory = `screenshots/pdf/${stateName}`
+    mkdirSync(outputDirectory, { recursive: true })
+    runCommand('pdftoppm', [
+        '-r',
+        '110',
+        '-png',
+        pdfPath,
+        `${outputDirectory}/page`,
+    ])
+}
+
 test('PDF pages of each density', async ({ app, page }) => {
     const overrides = Object.values(SAMPLE_SENTENCES).map((dynamicNote) => ({
         dynamicNote,
@@ -66,14 +79,24 @@ test('PDF pages of each density', async ({ app, page }) => {
         })
         expect(name).toBe('Weekly inspection.pdf')
 
-        const outputDirectory = `screenshots/pdf/${blocksPerPage}-per-page`
-        mkdirSync(outputDirectory, { recursive: true })
-        runCommand('pdftoppm', [
-            '-r',
-            '110',
-            '-png',
-            path,
-            `${outputDirectory}/page`,
-        ])
+        renderPdfPages(path, `${blocksPerPage}-per-page`)
     }
 })
+
+for (const language of ['ar', 'hi'] as const) {
+    test(`PDF pages in ${language}`, async ({ app, page }) => {
+        await app.open('/reports', {
+            settings: { language },
+            samples: { photoCount: 3 },
+        })
+        const { reports, reportBuilder, pdf } = TRANSLATIONS[language]
+        await page.getByRole('button', { name: reports.create }).click()
+
+        const { name, path } = await app.waitForSharedFile(() =>
+            page.getByRole('button', { name: reportBuilder.export }).click(),
+        )
+
+        expect(name).toBe(`${pdf.defaultTitle}.pdf`)
+        renderPdfPages(path, language)
+    })
+}
