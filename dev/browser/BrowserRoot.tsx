@@ -1,3 +1,5 @@
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'
+import { useFonts } from 'expo-font'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { CameraSection } from '../panel/CameraSection'
 import { LocationSection } from '../panel/LocationSection'
@@ -14,6 +16,8 @@ import { APP_STARTED_EVENT, APP_WINDOW_NAME } from './windowApi'
 function FramedApp(): ReactNode {
     const frameRef = useRef<HTMLIFrameElement>(null)
     const [controls, setControls] = useState<DevControls | null>(null)
+    // The panel is outside the iframe, in which the app loads its fonts.
+    useFonts({ MaterialDesignIcons: iconFont })
 
     useEffect(() => {
         function connectToApp(): void {
