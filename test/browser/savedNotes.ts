@@ -13,3 +13,20 @@ export async function setSavedNotes(page: Page, texts: readonly string[]) {
         { notes },
     )
 }
+
+/** The sortable list ignores touches until it has switched its rows to absolute positions. */
+export async function waitForSortableLayout(page: Page) {
+    await page.waitForFunction(() => {
+        const [firstHandle, secondHandle] = document.querySelectorAll(
+            '[data-testid=note-drag-handle]',
+        )
+        let ancestor = firstHandle?.parentElement
+        while (ancestor && secondHandle && !ancestor.contains(secondHandle)) {
+            if (getComputedStyle(ancestor).position === 'absolute') {
+                return true
+            }
+            ancestor = ancestor.parentElement
+        }
+        return false
+    })
+}

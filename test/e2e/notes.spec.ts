@@ -1,5 +1,5 @@
 import { expect, test } from '../browser/fixtures'
-import { setSavedNotes } from '../browser/savedNotes'
+import { setSavedNotes, waitForSortableLayout } from '../browser/savedNotes'
 import { dragElement } from '../browser/touch'
 
 test('the order of a dragged note survives a restart', async ({
@@ -9,7 +9,7 @@ test('the order of a dragged note survives a restart', async ({
     await app.open('/notes')
     await setSavedNotes(page, ['Pump 3', 'Before repair', 'After repair'])
     const firstHandle = page.getByTestId('note-drag-handle').first()
-    await firstHandle.hover()
+    await waitForSortableLayout(page)
 
     await dragElement(firstHandle, { x: 0, y: 170 })
     await expect
